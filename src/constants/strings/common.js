@@ -1,0 +1,8 @@
+export const common = {
+  appName: 'Cratelane',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  retry: 'Retry',
+};
