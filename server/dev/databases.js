@@ -1,0 +1,66 @@
+import {randomBytes} from 'node:crypto';
+import sql from 'sql-template-tag';
+import {Type} from 'typebox';
+import {readConfig} from '../src/config.js';
+import {createDatabase} from '../src/database/create-database.js';
+import {applyMigrations} from '../src/database/migrations.js';
+import {quoteIdentifier} from '../src/database/sql-fragments.js';
+
+const INSUFFICIENT_PRIVILEGE = '42501';
+
+const {DATABASE_URL} = readConfig(
+  Type.Object({
+    DATABASE_URL: Type.String({
+      default: 'postgres://postgres:postgres@127.0.0.1:5432/cratelane_dev',
+    }),
+  }),
+);
+
+function getDatabaseUrl(databaseName) {
+  const url = new URL(DATABASE_URL);
+  url.pathname = databaseName;
+  return url.href;
+}
+
+async function executeOnServer(statement) {
+  const maintenanceDatabase = createDatabase(getDatabaseUrl('postgres'));
+  try {
+    return await maintenanceDatabase.execute(statement);
+  } catch (error) {
+    throw error.code === INSUFFICIENT_PRIVILEGE
+      ? new Error('The role of DATABASE_URL needs the CREATEDB privilege')
+      : error;
+  } finally {
+    await maintenanceDatabase.close();
+  }
+}
+
+/** Creates the database if it is missing, migrates it and resolves with its URL. */
+async function prepareDatabase(databaseName) {
+  const matchCount = await executeOnServer(
+    sql`SELECT FROM pg_database WHERE datname = ${databaseName}`,
+  );
+  if (matchCount === 0) {
+    await executeOnServer(
+      sql`CREATE DATABASE ${quoteIdentifier(databaseName)}`,
+    );
+  }
+  await applyMigrations(getDatabaseUrl(databaseName));
+  return getDatabaseUrl(databaseName);
+}
+
+export function prepareDevelopmentDatabase() {
+  return prepareDatabase(new URL(DATABASE_URL).pathname.slice(1));
+}
+
+/** Creates a migrated database with a random name on the server of DATABASE_URL. */
+export async function createTemporaryDatabase() {
+  const databaseName = `cratelane_test_${randomBytes(6).toString('hex')}`;
+  return {
+    databaseUrl: await prepareDatabase(databaseName),
+    dropDatabase: () =>
+      executeOnServer(
+        sql`DROP DATABASE ${quoteIdentifier(databaseName)} WITH (FORCE)`,
+      ),
+  };
+}

@@ -1,0 +1,14 @@
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE EXTENSION IF NOT EXISTS unaccent;
+
+-- Folds case and accents. The dictionary is named so that the function is
+-- immutable and can be used in generated columns.
+CREATE FUNCTION normalize_search_text(input text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
+RETURN lower(public.unaccent('public.unaccent'::regdictionary, input));
+
+-- Escapes after normalizing, because unaccent turns the full-width percent
+-- sign and underscore into LIKE wildcards.
+CREATE FUNCTION escape_search_text(input text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
+RETURN regexp_replace(normalize_search_text(input), '([\\%_])', '\\\1', 'g');

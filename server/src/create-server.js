@@ -1,0 +1,70 @@
+import Fastify from 'fastify';
+import {compileValidator} from './http/validation.js';
+import {getLoggerOptions} from './logger-options.js';
+import {authEndpoints} from './modules/auth/endpoints.js';
+import {buyerEndpoints} from './modules/buyers/endpoints.js';
+import {healthEndpoints} from './modules/health/endpoints.js';
+import {optimizationEndpoints} from './modules/optimization/endpoints.js';
+import {orderEndpoints} from './modules/orders/endpoints.js';
+import {productEndpoints} from './modules/products/endpoints.js';
+import {routeEndpoints} from './modules/routes/endpoints.js';
+import {settingsEndpoints} from './modules/settings/endpoints.js';
+import {userEndpoints} from './modules/users/endpoints.js';
+import {accessControlPlugin} from './plugins/access-control.js';
+import {accessTokensPlugin} from './plugins/access-tokens.js';
+import {errorMappingPlugin, sendError} from './plugins/error-mapping.js';
+import {httpPolicyPlugin} from './plugins/http-policy.js';
+import {openApiPlugin} from './plugins/openapi.js';
+
+const PLUGINS = [
+  errorMappingPlugin,
+  httpPolicyPlugin,
+  openApiPlugin,
+  accessTokensPlugin,
+  accessControlPlugin,
+];
+
+const ENDPOINTS = [
+  healthEndpoints,
+  authEndpoints,
+  userEndpoints,
+  settingsEndpoints,
+  buyerEndpoints,
+  productEndpoints,
+  orderEndpoints,
+  routeEndpoints,
+  optimizationEndpoints,
+];
+
+/**
+ * Composes the API without listening. The dependencies become properties of the
+ * server, which endpoints pass to operations as their first argument.
+ */
+export function createServer({
+  config,
+  database,
+  mailer,
+  clock,
+  tlsOptions,
+  logStream,
+}) {
+  const server = Fastify({
+    https: tlsOptions,
+    trustProxy: config.TRUST_PROXY,
+    logger: getLoggerOptions(config.LOG_LEVEL, logStream),
+    frameworkErrors: sendError,
+    exposeHeadRoutes: false,
+    schemaController: {
+      compilersFactory: {buildValidator: () => compileValidator},
+    },
+  });
+  server.decorate('config', config);
+  server.decorate('database', database);
+  server.decorate('mailer', mailer);
+  server.decorate('clock', clock);
+
+  for (const plugin of [...PLUGINS, ...ENDPOINTS]) {
+    server.register(plugin);
+  }
+  return server;
+}

@@ -1,0 +1,25 @@
+/** An expected failure, sent to the client as `{code, message, details}`. */
+export class ApiError extends Error {
+  constructor(statusCode, code, message, details = {}) {
+    super(message);
+    this.statusCode = statusCode;
+    this.code = code;
+    this.details = details;
+  }
+}
+
+/** @param {Record<string, string>} fields The message for each invalid field. */
+export function createValidationError(fields) {
+  const message = Object.entries(fields)
+    .map(([field, fieldMessage]) => `${field} ${fieldMessage}`)
+    .join('; ');
+  return new ApiError(400, 'validation_failed', message, {fields});
+}
+
+export function createNotFoundError(resourceName, id) {
+  return new ApiError(404, 'not_found', `No ${resourceName} has id ${id}`);
+}
+
+export function createAccountDisabledError() {
+  return new ApiError(403, 'account_disabled', 'The account is disabled');
+}

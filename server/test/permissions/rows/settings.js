@@ -1,0 +1,5 @@
+export default {
+  'GET /health': 'public',
+  'GET /settings': 'signedIn',
+  'PATCH /settings': 'admin',
+};
