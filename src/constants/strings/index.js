@@ -3,6 +3,7 @@ import {buyers} from './buyers';
 import {capture} from './capture';
 import {common} from './common';
 import {components} from './components';
+import {maps} from './maps';
 import {navigationApps} from './navigationApps';
 import {orders} from './orders';
 import {planner} from './planner';
@@ -19,6 +20,7 @@ export const strings = {
   capture,
   common,
   components,
+  maps,
   navigationApps,
   orders,
   planner,
