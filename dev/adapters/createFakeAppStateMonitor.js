@@ -1,0 +1,9 @@
+import {createListenerSet} from './createListenerSet';
+
+export function createFakeAppStateMonitor() {
+  const {subscribe, notifyListeners} = createListenerSet();
+  return {
+    subscribe,
+    setForeground: isForeground => notifyListeners(isForeground),
+  };
+}

@@ -1,0 +1,6 @@
+import {createListenerSet} from './createListenerSet';
+
+export function createFakeConnectivityMonitor() {
+  const {subscribe, notifyListeners} = createListenerSet();
+  return {subscribe, emitChange: () => notifyListeners()};
+}
