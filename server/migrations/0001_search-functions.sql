@@ -12,3 +12,9 @@ RETURN lower(public.unaccent('public.unaccent'::regdictionary, input));
 CREATE FUNCTION escape_search_text(input text) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
 RETURN regexp_replace(normalize_search_text(input), '([\\%_])', '\\\1', 'g');
+
+-- The last nine digits of a phone number are the same with and without its
+-- country code or trunk prefix. Null when the text has no digits.
+CREATE FUNCTION get_phone_suffix(phone text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
+RETURN nullif(right(regexp_replace(phone, '\D', '', 'g'), 9), '');

@@ -1,4 +1,6 @@
 -- A table with a change feed numbers its rows' changes from this sequence.
+-- Its index on revision is not unique: changing a unique column would make every
+-- update wait for the orders being saved, which hold FOR KEY SHARE locks.
 CREATE SEQUENCE change_revision;
 
 -- Writers of one table queue on this lock until they commit, so revisions

@@ -14,9 +14,11 @@ CREATE TABLE buyers (
     CHECK (location_accuracy_m > 0 AND location_accuracy_m <= 50),
   location_captured_at timestamptz,
   location_captured_by uuid REFERENCES users,
+  -- The capture's time on the phone's own clock. It identifies a retried capture.
+  location_device_time timestamptz,
   updated_at timestamptz NOT NULL,
   deleted_at timestamptz,
-  revision bigint NOT NULL UNIQUE,
+  revision bigint NOT NULL,
   created_by uuid REFERENCES users ON DELETE SET NULL,
   idempotency_key text,
   request_hash text,
@@ -26,6 +28,9 @@ CREATE TABLE buyers (
       name || ' ' || coalesce(contact_name, '') || ' ' || city || ' ' || coalesce(buyer_code, '')
     )
   ) STORED,
+  option_search_text text GENERATED ALWAYS AS (
+    normalize_search_text(name || ' ' || address || ' ' || city || ' ' || coalesce(buyer_code, ''))
+  ) STORED,
   phone_digits text GENERATED ALWAYS AS (regexp_replace(phone, '\D', '', 'g')) STORED,
   CHECK ((lat IS NULL) = (lng IS NULL))
 );
@@ -33,9 +38,14 @@ CREATE TABLE buyers (
 CREATE UNIQUE INDEX buyers_buyer_code_key ON buyers (lower(buyer_code)) WHERE deleted_at IS NULL;
 CREATE UNIQUE INDEX buyers_idempotency_key ON buyers (created_by, idempotency_key)
   WHERE idempotency_key IS NOT NULL;
-CREATE INDEX buyers_name_order ON buyers (search_name, id);
+CREATE INDEX buyers_revision ON buyers (revision);
+CREATE INDEX buyers_name_order ON buyers (search_name, id) WHERE deleted_at IS NULL;
+CREATE INDEX buyers_without_location ON buyers (search_name, id) WHERE deleted_at IS NULL AND lat IS NULL;
+CREATE INDEX buyers_city ON buyers (normalize_search_text(city));
+CREATE INDEX buyers_phone_suffix ON buyers (get_phone_suffix(phone));
 CREATE INDEX buyers_search_name ON buyers USING gin (search_name gin_trgm_ops) WITH (fastupdate = off);
 CREATE INDEX buyers_search_text ON buyers USING gin (search_text gin_trgm_ops) WITH (fastupdate = off);
+CREATE INDEX buyers_option_search_text ON buyers USING gin (option_search_text gin_trgm_ops) WITH (fastupdate = off);
 CREATE INDEX buyers_phone_digits ON buyers USING gin (phone_digits gin_trgm_ops) WITH (fastupdate = off);
 
 CREATE TRIGGER lock_change_feed BEFORE INSERT OR UPDATE ON buyers

@@ -7,7 +7,7 @@ CREATE TABLE products (
   active boolean NOT NULL DEFAULT true,
   updated_at timestamptz NOT NULL,
   deleted_at timestamptz,
-  revision bigint NOT NULL UNIQUE,
+  revision bigint NOT NULL,
   created_by uuid REFERENCES users ON DELETE SET NULL,
   idempotency_key text,
   request_hash text,
@@ -18,7 +18,9 @@ CREATE TABLE products (
 CREATE UNIQUE INDEX products_product_code_key ON products (lower(product_code)) WHERE deleted_at IS NULL;
 CREATE UNIQUE INDEX products_idempotency_key ON products (created_by, idempotency_key)
   WHERE idempotency_key IS NOT NULL;
-CREATE INDEX products_name_order ON products (search_name, id);
+CREATE INDEX products_revision ON products (revision);
+CREATE INDEX products_name_order ON products (search_name, id) WHERE deleted_at IS NULL;
+CREATE INDEX products_search_text ON products USING gin (search_text gin_trgm_ops) WITH (fastupdate = off);
 
 CREATE TRIGGER lock_change_feed BEFORE INSERT OR UPDATE ON products
   FOR EACH STATEMENT EXECUTE FUNCTION lock_change_feed();

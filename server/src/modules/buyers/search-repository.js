@@ -1,0 +1,48 @@
+import sql from 'sql-template-tag';
+import {searchRecords} from '../search/repository.js';
+import {BUYER_TABLE} from './repository.js';
+
+const SUMMARY_COLUMNS = sql`id, name, address, city, buyer_code`;
+const MIN_NAME_SIMILARITY = 0.5;
+const MAX_SIMILAR_BUYER_COUNT = 3;
+
+export function searchBuyers(database, {needsLocation, ...query}) {
+  const source = {
+    ...BUYER_TABLE,
+    textColumn: sql`search_text`,
+    phoneColumn: sql`phone_digits`,
+    filter: needsLocation ? sql`lat IS NULL` : sql`true`,
+  };
+  return searchRecords(database, source, query);
+}
+
+/** Searches only the columns that it returns, so a match reveals no other column. */
+export function searchBuyerOptions(database, query) {
+  const source = {
+    ...BUYER_TABLE,
+    columns: SUMMARY_COLUMNS,
+    textColumn: sql`option_search_text`,
+  };
+  return searchRecords(database, source, query);
+}
+
+/** Returns likely duplicates of a new buyer, those with the same phone first. */
+export function listSimilarBuyers(
+  executor,
+  {name = '', city = '', phone = ''},
+) {
+  const hasSamePhone = sql`get_phone_suffix(phone) = get_phone_suffix(${phone})`;
+  const nameSimilarity = sql`similarity(search_name, normalize_search_text(${name}))`;
+  return executor.queryRows(sql`
+    SELECT ${SUMMARY_COLUMNS},
+      CASE WHEN ${hasSamePhone} THEN 'same_phone' ELSE 'similar_name' END AS reason
+    FROM buyers
+    WHERE deleted_at IS NULL AND (
+      ${hasSamePhone} OR (
+        normalize_search_text(city) = normalize_search_text(${city.trim()})
+        AND ${nameSimilarity} >= ${MIN_NAME_SIMILARITY}
+      )
+    )
+    ORDER BY (${hasSamePhone}) IS TRUE DESC, ${nameSimilarity} DESC, id
+    LIMIT ${MAX_SIMILAR_BUYER_COUNT}`);
+}

@@ -1,0 +1,59 @@
+import sql, {join} from 'sql-template-tag';
+import {buildWordsCondition} from '../../database/sql-fragments.js';
+
+// One or two letters are contained in too many names to be a useful filter.
+const NAME_PREFIX_PATTERN = /^[\p{L}\p{N}]{1,2}$/u;
+const PHONE_NUMBER_PATTERN = /^[\d\s()+./-]+$/;
+const MIN_PHONE_DIGIT_COUNT = 3;
+// Codes and numbers are excluded: one different digit names another record.
+const TYPO_TOLERANT_WORD_PATTERN = /^[\p{L}\p{M}'’-]{4,}$/u;
+
+function splitWords(searchText) {
+  return searchText.split(/\s+/);
+}
+
+function buildPhoneCondition({phoneColumn}, text) {
+  const digits = text.replace(/\D/g, '');
+  const isPhoneNumber =
+    PHONE_NUMBER_PATTERN.test(text) && digits.length >= MIN_PHONE_DIGIT_COUNT;
+  return phoneColumn && isPhoneNumber
+    ? sql`${phoneColumn} LIKE ${`%${digits}%`}`
+    : sql`false`;
+}
+
+function buildSubstringCondition(source, word) {
+  return sql`(${buildWordsCondition(source.textColumn, word)}
+    OR ${buildPhoneCondition(source, word)})`;
+}
+
+/** Builds the condition that a row matches the trimmed `searchText` as typed. */
+export function buildExactCondition(source, searchText) {
+  if (searchText === '') {
+    return sql`true`;
+  }
+  if (NAME_PREFIX_PATTERN.test(searchText.normalize('NFC'))) {
+    return sql`search_name LIKE escape_search_text(${searchText}) || '%'`;
+  }
+  const wordConditions = splitWords(searchText).map(word =>
+    buildSubstringCondition(source, word),
+  );
+  return sql`(${join(wordConditions, ' AND ')}
+    OR ${buildPhoneCondition(source, searchText)})`;
+}
+
+export function hasTypoTolerantWord(searchText) {
+  return splitWords(searchText).some(word =>
+    TYPO_TOLERANT_WORD_PATTERN.test(word),
+  );
+}
+
+/** Builds the condition that a row matches every word, allowing for typos. */
+export function buildFuzzyCondition(source, searchText) {
+  const wordConditions = splitWords(searchText).map(word =>
+    TYPO_TOLERANT_WORD_PATTERN.test(word)
+      ? sql`(${buildSubstringCondition(source, word)}
+          OR normalize_search_text(${word}) <% ${source.textColumn})`
+      : buildSubstringCondition(source, word),
+  );
+  return sql`(${join(wordConditions, ' AND ')})`;
+}

@@ -1,0 +1,74 @@
+import sql from 'sql-template-tag';
+import {quoteIdentifier} from '../../database/sql-fragments.js';
+import {buildPage, decodeCursor} from '../../http/pagination.js';
+import {
+  buildExactCondition,
+  buildFuzzyCondition,
+  hasTypoTolerantWord,
+} from './condition-repository.js';
+
+/**
+ * @typedef {object} SearchSource A table with `search_name` and `deleted_at`.
+ * @property {string} tableName
+ * @property {Sql} columns The select list.
+ * @property {Sql} textColumn The normalized text that words are matched against.
+ * @property {Sql} [phoneColumn] The digits that phone numbers are matched against.
+ * @property {Sql} [filter] A condition that every result meets.
+ */
+
+function buildSelect({tableName, columns, filter = sql`true`}) {
+  return sql`
+    SELECT ${columns}, search_name FROM ${quoteIdentifier(tableName)}
+    WHERE deleted_at IS NULL AND ${filter}`;
+}
+
+/**
+ * Returns a page of the rows that match `q` as typed, in the order of the
+ * app's offline lists: by normalized name, then id.
+ *
+ * @param {SearchSource} source
+ */
+export async function listExactMatches(
+  executor,
+  source,
+  {q = '', cursor, limit},
+) {
+  const cursorKeys = decodeCursor(cursor, 2);
+  const isAfterCursor = cursorKeys
+    ? sql`(search_name, id) > (${cursorKeys[0]}, ${cursorKeys[1]})`
+    : sql`true`;
+  const rows = await executor.queryRows(sql`
+    ${buildSelect(source)} AND ${buildExactCondition(source, q.trim())} AND ${isAfterCursor}
+    ORDER BY search_name, id
+    LIMIT ${limit + 1}`);
+  return buildPage(rows, limit, row => [row.searchName, row.id]);
+}
+
+function listFuzzyMatches(database, source, {q, limit}) {
+  return database.runTransaction(async transaction => {
+    // The default of 0.6 misses two transposed letters in a short name.
+    await transaction.execute(
+      sql`SET LOCAL pg_trgm.word_similarity_threshold = 0.4`,
+    );
+    return transaction.queryRows(sql`
+      ${buildSelect(source)} AND ${buildFuzzyCondition(source, q.trim())}
+      ORDER BY word_similarity(normalize_search_text(${q}), ${source.textColumn}) DESC, search_name, id
+      LIMIT ${limit}`);
+  });
+}
+
+/**
+ * Returns a page of exact matches. When nothing matches as typed, it returns a
+ * single page of approximate matches instead, the closest first.
+ *
+ * @param {SearchSource} source
+ */
+export async function searchRecords(database, source, query) {
+  const page = await listExactMatches(database, source, query);
+  const hasExactMatches = page.items.length > 0 || Boolean(query.cursor);
+  if (hasExactMatches || !hasTypoTolerantWord(query.q ?? '')) {
+    return page;
+  }
+  const items = await listFuzzyMatches(database, source, query);
+  return {items, nextCursor: null};
+}
