@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {sizes, spacing} from '../../constants/theme';
+import {getTitleLineCount} from '../../utils/getTitleLineCount';
 import {RowDivider} from '../RowDivider/RowDivider';
 import {ThemedIcon} from '../ThemedIcon/ThemedIcon';
 import {ThemedText} from '../ThemedText/ThemedText';
@@ -35,7 +36,7 @@ export function ListRow({
   title,
   titleVariant = 'titleMedium',
   titleColor,
-  titleLines = 1,
+  titleLines = getTitleLineCount(),
   support,
   supportColor = 'onSurfaceVariant',
   supportLines = 2,

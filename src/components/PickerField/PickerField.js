@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {radii, spacing} from '../../constants/theme';
 import {useAppTheme} from '../../hooks/useAppTheme';
+import {getTitleLineCount} from '../../utils/getTitleLineCount';
 import {FieldMessages} from '../FieldMessages/FieldMessages';
 import {ThemedIcon} from '../ThemedIcon/ThemedIcon';
 import {ThemedText} from '../ThemedText/ThemedText';
@@ -58,7 +59,7 @@ export function PickerField({
           <ThemedText
             variant="titleSmall"
             color={value && !isDisabled ? 'onSurface' : 'onSurfaceVariant'}
-            numberOfLines={1}>
+            numberOfLines={getTitleLineCount()}>
             {text}
           </ThemedText>
         </View>

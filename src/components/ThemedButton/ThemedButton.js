@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: sizes.control,
     minWidth: sizes.touchTarget,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

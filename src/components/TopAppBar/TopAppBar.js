@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {strings} from '../../constants/strings';
 import {sizes, spacing} from '../../constants/theme';
 import {useAppTheme} from '../../hooks/useAppTheme';
+import {getTitleLineCount} from '../../utils/getTitleLineCount';
 import {IconAction} from '../IconAction/IconAction';
 import {ThemedText} from '../ThemedText/ThemedText';
 
@@ -61,7 +62,7 @@ export function TopAppBar({
               role="heading"
               variant={titleVariant}
               align={align}
-              numberOfLines={1}>
+              numberOfLines={getTitleLineCount()}>
               {title}
             </ThemedText>
           )}
@@ -95,6 +96,7 @@ const styles = StyleSheet.create({
   leadingTitles: {paddingLeft: spacing.md},
   action: {
     minWidth: sizes.touchTarget,
+    maxWidth: '45%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

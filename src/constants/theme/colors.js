@@ -83,7 +83,7 @@ export const darkColors = {
   illustrationFill: '#2A4C80',
   illustrationAccent: '#FFC56B',
   pressedOverlay: 'rgba(242, 244, 251, 0.12)',
-  scrim: 'rgba(13, 16, 24, 0.72)',
+  scrim: 'rgba(13, 16, 24, 0.52)',
 };
 
 /** The logo keeps these colours in both themes. */
