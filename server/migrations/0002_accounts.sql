@@ -25,7 +25,30 @@ CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   created_at timestamptz NOT NULL DEFAULT now(),
+  refreshed_at timestamptz NOT NULL DEFAULT now(),
+  -- The generation of the newest refresh token.
+  current_generation integer NOT NULL DEFAULT 0,
   revoked_at timestamptz
 );
 
 CREATE INDEX sessions_user_id ON sessions (user_id);
+
+-- One row per rotation, so that the reuse of any earlier token is recognized.
+CREATE TABLE refresh_tokens (
+  token_hash bytea PRIMARY KEY,
+  session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE,
+  generation integer NOT NULL
+);
+
+CREATE INDEX refresh_tokens_session_id ON refresh_tokens (session_id);
+
+-- Consecutive failures per username and client address. The row whose address
+-- is '*' counts them across addresses. Unknown usernames are counted too, and
+-- are hashed because they can be passwords typed into the wrong field.
+CREATE TABLE sign_in_failures (
+  username_hash bytea NOT NULL,
+  client_address text NOT NULL,
+  failure_count integer NOT NULL,
+  last_failure_at timestamptz NOT NULL,
+  PRIMARY KEY (username_hash, client_address)
+);

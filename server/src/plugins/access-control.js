@@ -1,11 +1,7 @@
 import fastifyPlugin from 'fastify-plugin';
-import {ApiError, createAccountDisabledError} from '../errors.js';
-import {findSessionUser} from '../modules/auth/session-repository.js';
-import {
-  getEffectivePermissions,
-  hasPermission,
-  PERMISSION_KEYS,
-} from '../permissions.js';
+import {ApiError} from '../errors.js';
+import {authenticateSession} from '../modules/auth/authenticate-session.js';
+import {hasPermission, PERMISSION_KEYS} from '../permissions.js';
 
 const ACCESS_LEVELS = ['public', 'signedIn', 'admin'];
 const TEMPORARY_PASSWORD_PATHS = /^\/(me$|auth\/)/;
@@ -20,22 +16,6 @@ function checkAccessDeclaration({method, url, config}) {
       `${method} ${url} must set config.access to permission keys or to one of ${ACCESS_LEVELS.join(', ')}`,
     );
   }
-}
-
-async function authenticateUser(server, request) {
-  const sessionId = server.accessTokens.readSessionId(request);
-  const user = sessionId && (await findSessionUser(server.database, sessionId));
-  if (user && !user.active) {
-    throw createAccountDisabledError();
-  }
-  if (!user || user.isSessionRevoked) {
-    throw new ApiError(
-      401,
-      'invalid_access_token',
-      'The access token is missing, expired or revoked',
-    );
-  }
-  return {...user, permissions: getEffectivePermissions(user)};
 }
 
 function authorizeUser(user, {url, config: {access}}) {
@@ -65,7 +45,8 @@ export const accessControlPlugin = fastifyPlugin(async server => {
     if (request.is404 || request.routeOptions.config.access === 'public') {
       return;
     }
-    request.user = await authenticateUser(server, request);
+    const sessionId = server.accessTokens.readSessionId(request);
+    request.user = await authenticateSession(server.database, sessionId);
     authorizeUser(request.user, request.routeOptions);
   });
 });

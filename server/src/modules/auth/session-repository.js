@@ -1,18 +1,85 @@
 import sql from 'sql-template-tag';
+import {USER_COLUMNS} from '../users/repository.js';
+
+function buildExpiryCondition(now) {
+  return sql`(
+    sessions.refreshed_at <= ${now}::timestamptz - interval '30 days'
+    OR sessions.created_at <= ${now}::timestamptz - interval '180 days')`;
+}
 
 export async function insertSession(executor, {userId, createdAt}) {
   const {id} = await executor.queryRow(sql`
-    INSERT INTO sessions (user_id, created_at) VALUES (${userId}, ${createdAt})
+    INSERT INTO sessions (user_id, created_at, refreshed_at)
+    VALUES (${userId}, ${createdAt}, ${createdAt})
     RETURNING id`);
   return id;
 }
 
 export function findSessionUser(executor, sessionId) {
   return executor.queryRow(sql`
-    SELECT users.id, username, display_name, email, role, active, permissions,
-      last_sign_in_at, users.created_at,
-      temporary_password_expires_at IS NOT NULL AS must_change_password,
+    SELECT ${USER_COLUMNS},
       sessions.id AS session_id, revoked_at IS NOT NULL AS is_session_revoked
     FROM sessions JOIN users ON users.id = sessions.user_id
     WHERE sessions.id = ${sessionId}`);
+}
+
+/** Locks the session of a refresh token, so that its refreshes run one at a time. */
+export function lockSessionByToken(transaction, tokenHash, now) {
+  return transaction.queryRow(sql`
+    SELECT session_id, user_id, active, temporary_password_expires_at,
+      generation AS token_generation, current_generation,
+      revoked_at IS NOT NULL OR ${buildExpiryCondition(now)} AS is_ended
+    FROM refresh_tokens
+      JOIN sessions ON sessions.id = refresh_tokens.session_id
+      JOIN users ON users.id = sessions.user_id
+    WHERE token_hash = ${tokenHash}
+    FOR NO KEY UPDATE OF sessions`);
+}
+
+/** Makes `tokenHash` the session's newest token. Storing it again only renews the session. */
+export function storeRefreshToken(
+  executor,
+  {sessionId, tokenHash, generation, now},
+) {
+  return executor.execute(sql`
+    WITH inserted_token AS (
+      INSERT INTO refresh_tokens (token_hash, session_id, generation)
+      VALUES (${tokenHash}, ${sessionId}, ${generation})
+      ON CONFLICT (token_hash) DO NOTHING
+    )
+    UPDATE sessions SET current_generation = ${generation}, refreshed_at = ${now}
+    WHERE id = ${sessionId}`);
+}
+
+function revokeMatchingSessions(executor, condition, now) {
+  return executor.execute(sql`
+    UPDATE sessions SET revoked_at = ${now} WHERE revoked_at IS NULL AND ${condition}`);
+}
+
+export function revokeSession(executor, sessionId, now) {
+  return revokeMatchingSessions(executor, sql`id = ${sessionId}`, now);
+}
+
+export function revokeUserSessions(executor, userId, now) {
+  return revokeMatchingSessions(executor, sql`user_id = ${userId}`, now);
+}
+
+export function revokeOtherSessions(executor, {userId, sessionId}, now) {
+  const condition = sql`user_id = ${userId} AND id <> ${sessionId}`;
+  return revokeMatchingSessions(executor, condition, now);
+}
+
+/** Resolves with the number of sessions that were revoked. */
+export function revokeAllSessions(executor, now) {
+  return revokeMatchingSessions(executor, sql`true`, now);
+}
+
+/**
+ * A revoked session is kept until it expires, so that a disabled user's tokens
+ * still lead to `account_disabled`.
+ */
+export function deleteExpiredSessions(executor, now) {
+  return executor.execute(
+    sql`DELETE FROM sessions WHERE ${buildExpiryCondition(now)}`,
+  );
 }
