@@ -15,6 +15,7 @@ import {accessTokensPlugin} from './plugins/access-tokens.js';
 import {errorMappingPlugin, sendError} from './plugins/error-mapping.js';
 import {httpPolicyPlugin} from './plugins/http-policy.js';
 import {openApiPlugin} from './plugins/openapi.js';
+import {periodicCleanupPlugin} from './plugins/periodic-cleanup.js';
 
 const PLUGINS = [
   errorMappingPlugin,
@@ -22,6 +23,7 @@ const PLUGINS = [
   openApiPlugin,
   accessTokensPlugin,
   accessControlPlugin,
+  periodicCleanupPlugin,
 ];
 
 const ENDPOINTS = [

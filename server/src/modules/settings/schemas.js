@@ -32,3 +32,14 @@ export const OrgSettings = Type.Object(
 );
 
 export const SettingsChanges = PatchBody(editableFields);
+
+export const SetupProgress = Type.Object(
+  {
+    hasDepot: Type.Boolean(),
+    hasProducts: Type.Boolean(),
+    hasBuyers: Type.Boolean(),
+    hasOtherUsers: Type.Boolean(),
+    hasOrders: Type.Boolean(),
+  },
+  {$id: 'SetupProgress'},
+);

@@ -2,4 +2,5 @@ export default {
   'GET /health': 'public',
   'GET /settings': 'signedIn',
   'PATCH /settings': 'admin',
+  'GET /settings/setup-progress': 'admin',
 };
