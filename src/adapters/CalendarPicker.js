@@ -7,16 +7,16 @@ import {BottomSheet} from '../components/BottomSheet/BottomSheet';
 import {ThemedButton} from '../components/ThemedButton/ThemedButton';
 import {strings} from '../constants/strings';
 import {useAppTheme} from '../hooks/useAppTheme';
-import {toDateText, toPickerDate} from './dateText';
+import {parseCalendarDate, toCalendarDate} from '../utils/calendarDates';
 
 function AndroidCalendarDialog({value, onChange, onDismiss}) {
-  const reportDate = useEffectEvent(date => onChange(toDateText(date)));
+  const reportDate = useEffectEvent(date => onChange(toCalendarDate(date)));
   const reportDismissal = useEffectEvent(() => onDismiss());
 
   useEffect(() => {
     DateTimePickerAndroid.open({
       mode: 'date',
-      value: toPickerDate(value),
+      value: parseCalendarDate(value),
       onValueChange: (event, date) => reportDate(date),
       onDismiss: () => reportDismissal(),
       onError: () => reportDismissal(),
@@ -36,7 +36,9 @@ function AndroidCalendarDialog({value, onChange, onDismiss}) {
 /** The inline calendar also emits while its month wheel turns, so Done confirms the date. */
 function IosCalendarSheet({value, title, onChange, onDismiss}) {
   const {colors, dark} = useAppTheme();
-  const [selectedDate, setSelectedDate] = useState(() => toPickerDate(value));
+  const [selectedDate, setSelectedDate] = useState(() =>
+    parseCalendarDate(value),
+  );
 
   return (
     <BottomSheet
@@ -46,7 +48,7 @@ function IosCalendarSheet({value, title, onChange, onDismiss}) {
       footer={
         <ThemedButton
           label={strings.common.done}
-          onPress={() => onChange(toDateText(selectedDate))}
+          onPress={() => onChange(toCalendarDate(selectedDate))}
         />
       }>
       <DateTimePicker

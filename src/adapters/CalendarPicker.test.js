@@ -1,3 +1,4 @@
+import {runInThisContext} from 'node:vm';
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
@@ -14,6 +15,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 const MARCH_FIRST = new Date(2027, 2, 1, 0, 30);
 
+// Jest gives tests a copy of `process.env`. Only the real one sets the time zone.
+const environment = runInThisContext('process.env');
+const originalTimeZone = environment.TZ;
+
 const onChange = jest.fn();
 const onDismiss = jest.fn();
 
@@ -29,6 +34,14 @@ const buildPicker = props => (
 
 beforeEach(() => jest.clearAllMocks());
 
+afterEach(() => {
+  if (originalTimeZone === undefined) {
+    delete environment.TZ;
+  } else {
+    environment.TZ = originalTimeZone;
+  }
+});
+
 describe('on Android', () => {
   const getDialogOptions = () => DateTimePickerAndroid.open.mock.lastCall[0];
 
@@ -37,15 +50,27 @@ describe('on Android', () => {
     renderWithTheme(buildPicker());
   });
 
-  test('opens the dialog on the given date', () => {
-    expect(getDialogOptions()).toMatchObject({
-      mode: 'date',
-      value: new Date(2027, 0, 14, 12),
-    });
-  });
+  test.each([
+    ['Pacific/Auckland', '2027-03-01T12:00+13:00'],
+    ['America/Los_Angeles', '2027-03-01T12:00-08:00'],
+  ])(
+    'opens at local noon of the given date in %s',
+    (timeZone, expectedInstant) => {
+      environment.TZ = timeZone;
 
-  test('reports the picked date as text', () => {
-    getDialogOptions().onValueChange({}, MARCH_FIRST);
+      screen.rerender(buildPicker({value: '2027-03-01'}));
+
+      expect(getDialogOptions().value).toEqual(new Date(expectedInstant));
+    },
+  );
+
+  test.each([
+    ['2027-03-01T00:30+13:00', 'Pacific/Auckland'],
+    ['2027-03-01T23:30-08:00', 'America/Los_Angeles'],
+  ])('picking %s in %s reports 2027-03-01', (instant, timeZone) => {
+    environment.TZ = timeZone;
+
+    getDialogOptions().onValueChange({}, new Date(instant));
 
     expect(onChange.mock.calls).toEqual([['2027-03-01']]);
   });

@@ -4,15 +4,6 @@ import {deleteDatabaseAsync, openDatabaseAsync} from 'expo-sqlite';
 export const cacheDatabase = {
   openDatabase: name => openDatabaseAsync(name),
 
-  /** Rejects while a connection to `name` is open. A missing file is not an error. */
-  async deleteDatabase(name) {
-    try {
-      await deleteDatabaseAsync(name);
-    } catch (error) {
-      // On iOS every failed deletion has the same code; only the message differs.
-      if (!error.message.includes('not found')) {
-        throw error;
-      }
-    }
-  },
+  /** Rejects if the file is missing or a connection to it is open. */
+  deleteDatabase: name => deleteDatabaseAsync(name),
 };

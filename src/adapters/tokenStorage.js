@@ -15,14 +15,6 @@ const WRITE_OPTIONS = {
   storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
 };
 
-let lastOperation = Promise.resolve();
-
-/** Keeps call order, so that a slow write cannot outlast the clear that follows it. */
-function enqueueOperation(operation) {
-  lastOperation = lastOperation.then(operation, operation);
-  return lastOperation;
-}
-
 async function readTokens() {
   try {
     const credentials = await getGenericPassword({service: SERVICE});
@@ -50,8 +42,4 @@ async function clearTokens() {
   await resetGenericPassword({service: SERVICE});
 }
 
-export const tokenStorage = {
-  readTokens: () => enqueueOperation(readTokens),
-  writeTokens: tokens => enqueueOperation(() => writeTokens(tokens)),
-  clearTokens: () => enqueueOperation(clearTokens),
-};
+export const tokenStorage = {readTokens, writeTokens, clearTokens};
