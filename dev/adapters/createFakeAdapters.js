@@ -33,8 +33,7 @@ export function createFakeAdapters({
     appStateMonitor: createFakeAppStateMonitor(),
     cacheDatabase: createFakeCacheDatabase({
       sqlJs,
-      storage,
-      savesEachCommit: Boolean(persistentStorage),
+      storage: persistentStorage,
     }),
     clock,
     colorSchemeProvider: createFakeColorSchemeProvider(),

@@ -37,14 +37,11 @@ function exportBytes(database) {
   return bytes;
 }
 
-/**
- * Runs the app's SQL on sql.js. A database is written to `storage` when it is
- * closed and, if `savesEachCommit` is true, after every committed write.
- */
-export function createFakeCacheDatabase({sqlJs, storage, savesEachCommit}) {
-  // As in expo-sqlite, connections to one name share one handle.
+/** Runs the app's SQL on sql.js, and saves each commit to `storage` if one is given. */
+export function createFakeCacheDatabase({sqlJs, storage}) {
+  // As in expo-sqlite, connections to one name share one handle. It stays open
+  // until the database is deleted, because it holds the data.
   const openDatabases = new Map();
-  const databaseNames = new Set();
 
   function closeDatabase(name) {
     openDatabases.get(name)?.close();
@@ -62,7 +59,7 @@ export function createFakeCacheDatabase({sqlJs, storage, savesEachCommit}) {
     }
 
     async function saveIfCommitted() {
-      if (savesEachCommit && !isInTransaction(getDatabase())) {
+      if (storage && !isInTransaction(getDatabase())) {
         await storage.set(buildStorageKey(name), exportBytes(getDatabase()));
       }
     }
@@ -86,36 +83,31 @@ export function createFakeCacheDatabase({sqlJs, storage, savesEachCommit}) {
       getFirstAsync: async (sql, params) =>
         selectRows(getDatabase(), sql, params)[0] ?? null,
       async closeAsync() {
-        const bytes = getDatabase().export();
         isClosed = true;
-        closeDatabase(name);
-        await storage.set(buildStorageKey(name), bytes);
       },
     };
   }
 
   return {
     async openDatabase(name) {
-      const bytes = await storage.get(buildStorageKey(name));
+      const bytes = await storage?.get(buildStorageKey(name));
       if (!openDatabases.has(name)) {
         openDatabases.set(name, new sqlJs.Database(bytes?.slice()));
       }
-      databaseNames.add(name);
       return createConnection(name);
     },
     async deleteDatabase(name) {
       closeDatabase(name);
-      databaseNames.delete(name);
-      await storage.delete(buildStorageKey(name));
+      await storage?.delete(buildStorageKey(name));
     },
 
     /** The databases opened through this adapter and not deleted since. */
-    listDatabaseNames: () => [...databaseNames],
+    listDatabaseNames: () => [...openDatabases.keys()],
     /** Every query on `name` then fails with "file is not a database". */
     async corruptDatabase(name) {
       closeDatabase(name);
       openDatabases.set(name, new sqlJs.Database(CORRUPT_FILE_BYTES.slice()));
-      await storage.set(buildStorageKey(name), CORRUPT_FILE_BYTES);
+      await storage?.set(buildStorageKey(name), CORRUPT_FILE_BYTES);
     },
   };
 }

@@ -9,10 +9,10 @@ import {
 
 const BAY_CLEARANCE = 20;
 const MINIMUM_BAY_DEPTH = 28;
-const MAXIMUM_BAY_DEPTH = 84;
-const LABELLED_BAY_DEPTH = 70;
-const RIVER_CLEARANCE = 15;
-const RIVER_CANDIDATE_COUNT = 24;
+const MAXIMUM_BAY_DEPTH = 100;
+const LABELLED_BAY_DEPTH = 82;
+const RIVER_CLEARANCE = 19;
+const RIVER_CANDIDATE_COUNT = 40;
 
 /** Directions from land to sea, in radians from the x axis, preferred first. */
 const BAY_ANGLES = [0.95, 0.65, 2.2, 2.5, -0.95, -0.65, -2.2, -2.5];
@@ -61,7 +61,7 @@ export function generateBay({random, ...view}) {
         ? null
         : {
             x: corner.x - Math.sign(normal.x) * 36,
-            y: corner.y - Math.sign(normal.y) * 30,
+            y: corner.y - Math.sign(normal.y) * 34,
           },
   };
 }

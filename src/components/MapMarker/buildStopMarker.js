@@ -56,9 +56,9 @@ export function buildStopMarker({route, stop, onPress}) {
     zIndex,
   } = APPEARANCE_BY_STATE[stop.state];
   const text = `${route.label ?? ''}${stop.sequence}`;
-  const extraCharacterCount = icon ? 0 : Math.max(0, text.length - 2);
+  const isPill = Boolean(route.label) && !icon;
   const shape = {
-    width: diameter + extraCharacterCount * CHARACTER_WIDTH,
+    width: isPill ? diameter + (text.length - 1.5) * CHARACTER_WIDTH : diameter,
     height: diameter,
     hasHalo,
   };

@@ -26,14 +26,15 @@ const MINIMUM_SPAN_M = 900;
  * @param {MapRoute[]} props.routes
  * @param {object} [props.edgePadding] Replaces the default of each given side.
  * @param {(stop: object, route: MapRoute) => void} [props.onStopPress]
- * @param {boolean} [props.isInteractive] Allows panning and zooming.
+ * @param {boolean} [props.isInteractive] Allows panning and zooming. A phone's
+ *   map ignores all touches without it, so `onStopPress` turns it on by default.
  */
 export function RouteMap({
   depot,
   routes,
   edgePadding,
   onStopPress,
-  isInteractive = false,
+  isInteractive = Boolean(onStopPress),
   style,
 }) {
   const {MapRenderer} = useAdapters();
