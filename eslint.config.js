@@ -57,6 +57,7 @@ module.exports = defineConfig([
   {
     rules: {
       curly: 'error',
+      'import/no-named-as-default-member': 'off',
       'import/no-cycle': ['error', {ignoreExternal: true}],
       'no-unused-vars': ['error', {ignoreRestSiblings: true}],
     },
@@ -109,7 +110,7 @@ module.exports = defineConfig([
     languageOptions: {globals: {...globals.jest, ...globals.node}},
   },
   {
-    files: ['**/*.config.js', '**/*.mjs', 'e2e/**'],
+    files: ['**/*.config.js', '**/*.mjs', 'dev/testing/**', 'e2e/**'],
     languageOptions: {globals: globals.node},
   },
 ]);

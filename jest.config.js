@@ -1,8 +1,6 @@
-module.exports = {
+const sharedConfig = {
   preset: '@react-native/jest-preset',
-  testMatch: ['<rootDir>/{src,test}/**/*.test.js'],
   modulePathIgnorePatterns: ['<rootDir>/server/node_modules'],
-  testTimeout: 90000,
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
@@ -14,5 +12,22 @@ module.exports = {
   },
   transformIgnorePatterns: [
     'node_modules/(?!((jest-)?react-native[^/]*|@react-native[^/]*|@react-navigation|@shopify/flash-list|mobx[^/]*|react-error-boundary)/)',
+  ],
+};
+
+module.exports = {
+  testTimeout: 90000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'ios',
+      testMatch: ['<rootDir>/{src,test}/**/*.test.js'],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      haste: {defaultPlatform: 'android', platforms: ['android', 'native']},
+      testMatch: ['<rootDir>/test/acceptance/**/*.test.js'],
+    },
   ],
 };

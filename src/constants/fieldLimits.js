@@ -1,0 +1,21 @@
+/** Upper bounds of the API's inputs. The server declares the same values. */
+export const FIELD_LIMITS = {
+  addressLength: 200,
+  archiveOrderCount: 5000,
+  cityLength: 80,
+  codeLength: 30,
+  dayStopCount: 500,
+  emailLength: 254,
+  locationAccuracyM: 50,
+  nameLength: 120,
+  notesLength: 2000,
+  orderLineCount: 200,
+  passwordLength: 128,
+  phoneLength: 40,
+  priceCents: 99999999,
+  quantity: 99999,
+  routeStopCount: 25,
+  searchLength: 120,
+  unitLength: 40,
+  usernameLength: 60,
+};

@@ -1,0 +1,3 @@
+export function createPlanningResource(http) {
+  return {};
+}

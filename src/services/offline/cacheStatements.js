@@ -1,0 +1,85 @@
+import {splitSearchWords} from '../../utils/normalizeSearchText';
+
+// A condition is `{sql, params}`. Table and column names come from this
+// directory's code; every value is bound.
+
+/**
+ * Inserts or updates `rows`, which are objects keyed by column, in one statement.
+ * A null column keeps its stored value, so a list row never erases a full record.
+ */
+export async function upsertRows(connection, tableName, rows) {
+  if (rows.length === 0) {
+    return;
+  }
+  const columns = Object.keys(rows[0]);
+  const values = columns.map((column, index) => `value ->> ${index}`);
+  const assignments = columns.map(
+    column => `${column} = coalesce(excluded.${column}, ${column})`,
+  );
+  await connection.runAsync(
+    `INSERT INTO ${tableName} (${columns}) SELECT ${values} FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET ${assignments}`,
+    [JSON.stringify(rows.map(Object.values))],
+  );
+}
+
+/** Makes `rows` the only rows of `tableName` that meet `condition`. */
+export async function replaceRows(connection, tableName, condition, rows) {
+  await connection.runAsync(
+    `DELETE FROM ${tableName}
+     WHERE (${condition.sql}) AND id NOT IN (SELECT value FROM json_each(?))`,
+    [...condition.params, JSON.stringify(rows.map(row => row.id))],
+  );
+  await upsertRows(connection, tableName, rows);
+}
+
+/** Joins the truthy `conditions` with 'AND' or 'OR'. With none, all rows match. */
+export function joinConditions(operator, conditions) {
+  const present = conditions.filter(Boolean);
+  return {
+    sql: present.map(({sql}) => `(${sql})`).join(` ${operator} `) || 'true',
+    params: present.flatMap(({params = []}) => params),
+  };
+}
+
+export function buildWordsCondition(column, searchText) {
+  return joinConditions(
+    'AND',
+    splitSearchWords(searchText).map(word => ({
+      sql: `instr(${column}, ?)`,
+      params: [word],
+    })),
+  );
+}
+
+/** Reads one page in the shape of the server's lists. The cursor is a row offset. */
+export async function queryPage(
+  database,
+  {tableName, column, condition, orderBy},
+  {cursor = 0, limit},
+) {
+  const rows = await database.queryRows(
+    `SELECT ${column} AS json FROM ${tableName} WHERE ${condition.sql}
+     ORDER BY ${orderBy} LIMIT ? OFFSET ?`,
+    [...condition.params, limit + 1, cursor],
+  );
+  return {
+    items: rows.slice(0, limit).map(row => JSON.parse(row.json)),
+    nextCursor: rows.length > limit ? cursor + limit : null,
+  };
+}
+
+/** Returns `findRecord` (null when it is not cached whole) and `deleteRecord`. */
+export function createRecordAccess(database, tableName) {
+  return {
+    async findRecord(id) {
+      const row = await database.queryRow(
+        `SELECT record FROM ${tableName} WHERE id = ?`,
+        [id],
+      );
+      return row?.record ? JSON.parse(row.record) : null;
+    },
+    deleteRecord: id =>
+      database.execute(`DELETE FROM ${tableName} WHERE id = ?`, [id]),
+  };
+}

@@ -1,0 +1,62 @@
+import mapValues from 'lodash/mapValues';
+
+import {PERMISSIONS} from '../../constants/permissions';
+import {addCalendarDays} from '../../utils/calendarDates';
+import {coalesceCalls} from '../../utils/coalesceCalls';
+
+const PAST_ROUTE_DAY_COUNT = 1;
+const FUTURE_ROUTE_DAY_COUNT = 7;
+
+const VIEW_PERMISSIONS = {
+  routes: PERMISSIONS.routesView,
+  orders: PERMISSIONS.ordersView,
+  products: PERMISSIONS.productsView,
+  buyers: PERMISSIONS.buyersView,
+};
+
+async function pullChangeFeed(resource, feedTable) {
+  let isComplete = false;
+  while (!isComplete) {
+    const cursor = await feedTable.readCursor();
+    const page = await resource.listChanges(cursor);
+    const isApplied = await feedTable.applyChanges(cursor, page);
+    isComplete = isApplied && !page.hasMore;
+  }
+}
+
+/**
+ * Returns a function per resource that brings its offline set up to date. One
+ * that the user may not view does nothing.
+ *
+ * @param {() => {user: object, today: string}} getContext Read when a pull starts.
+ */
+export function createPullers({api, cache}, getContext) {
+  const pulls = {
+    async routes({user, today}) {
+      const dates = {
+        startDate: addCalendarDays(today, -PAST_ROUTE_DAY_COUNT),
+        endDate: addCalendarDays(today, FUTURE_ROUTE_DAY_COUNT),
+      };
+      const {items} = await api.routes.listRoutes({
+        ...dates,
+        includeStops: true,
+      });
+      await cache.routes.replaceRange({...dates, userId: user.id}, items);
+    },
+    async orders() {
+      const {items} = await api.orders.listOpenOrders();
+      await cache.orders.replaceOpenOrders(items);
+    },
+    products: () => pullChangeFeed(api.products, cache.products),
+    buyers: () => pullChangeFeed(api.buyers, cache.buyers),
+  };
+
+  return mapValues(pulls, (pull, resourceName) =>
+    coalesceCalls(async () => {
+      const context = getContext();
+      if (context.user.permissions.includes(VIEW_PERMISSIONS[resourceName])) {
+        await pull(context);
+      }
+    }),
+  );
+}
