@@ -1,0 +1,42 @@
+import {Type} from 'typebox';
+import {Page} from '../../http/pagination.js';
+import {listOrders} from './list-repository.js';
+import {listOpenOrders, summarizeOpenOrders} from './repository.js';
+import {Order, OrderListItem, OrderListQuery, OrderSummary} from './schemas.js';
+
+export async function orderListEndpoints(server) {
+  server.addSchema(OrderListItem);
+  server.addSchema(OrderSummary);
+
+  server.get('/orders', {
+    config: {access: ['orders.view']},
+    schema: {
+      operationId: 'listOrders',
+      summary:
+        'Lists orders, newest first; q is a buyer name or an order number',
+      querystring: OrderListQuery,
+      response: {200: Page(Type.Ref(OrderListItem.$id))},
+    },
+    handler: request => listOrders(server.database, request.query),
+  });
+
+  server.get('/orders/open', {
+    config: {access: ['orders.view']},
+    schema: {
+      operationId: 'listOpenOrders',
+      summary: 'Returns every order that is not archived, with its lines',
+      response: {200: Type.Object({items: Type.Array(Type.Ref(Order.$id))})},
+    },
+    handler: async () => ({items: await listOpenOrders(server.database)}),
+  });
+
+  server.get('/orders/summary', {
+    config: {access: ['orders.view']},
+    schema: {
+      operationId: 'getOrderSummary',
+      summary: 'Returns counts and totals of the orders that are not archived',
+      response: {200: Type.Ref(OrderSummary.$id)},
+    },
+    handler: () => summarizeOpenOrders(server.database),
+  });
+}

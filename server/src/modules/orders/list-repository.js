@@ -1,0 +1,81 @@
+import sql from 'sql-template-tag';
+import {buildPage, decodeCursor} from '../../http/pagination.js';
+import {buildExactCondition} from '../search/condition-repository.js';
+import {LIST_ITEM_COLUMNS} from './repository.js';
+
+const OPEN_GROUP_CONDITIONS = {
+  unrouted: sql`status = 'unrouted'`,
+  routed: sql`status IN ('routed', 'delivered')`,
+};
+const GROUP_CONDITIONS = {
+  ...OPEN_GROUP_CONDITIONS,
+  archived: sql`status = 'archived'`,
+};
+
+// Ten digits could overflow the integer column.
+const ORDER_NUMBER_PATTERN = /^#?\s*(\d{1,9})$/;
+
+function buildFilter({statusGroup, buyerId, cursor}) {
+  const [lastOrderNumber] = decodeCursor(cursor, 1) ?? [];
+  return sql`${GROUP_CONDITIONS[statusGroup] ?? sql`true`}
+    AND ${buyerId ? sql`buyer_id = ${buyerId}` : sql`true`}
+    AND ${cursor ? sql`order_number < ${lastOrderNumber}` : sql`true`}`;
+}
+
+function selectNewestNumbers(condition, rowCount) {
+  return sql`
+    SELECT order_number FROM orders WHERE ${condition}
+    ORDER BY order_number DESC LIMIT ${rowCount}`;
+}
+
+/**
+ * The newest `rowCount` orders of a set of buyers all belong to the `rowCount`
+ * buyers that ordered last. Ranking the buyers first makes the cost follow
+ * their number instead of the size of the archive.
+ */
+function selectNewestNumbersPerBuyer(buyerIds, filter, rowCount) {
+  const isOfBuyer = sql`buyer_id = buyer.id AND ${filter}`;
+  return sql`
+    SELECT buyer_order.order_number FROM (
+      SELECT buyer.id FROM (${buyerIds}) AS buyer,
+        LATERAL (${selectNewestNumbers(isOfBuyer, 1)}) AS newest_order
+      ORDER BY newest_order.order_number DESC LIMIT ${rowCount}
+    ) AS buyer, LATERAL (${selectNewestNumbers(isOfBuyer, rowCount)}) AS buyer_order`;
+}
+
+/** Selects order numbers among which are the newest `rowCount` matches of `query`. */
+function selectCandidateNumbers(query, rowCount) {
+  const filter = buildFilter(query);
+  const searchText = query.q?.trim();
+  if (!searchText || searchText === '#') {
+    return selectNewestNumbers(filter, rowCount);
+  }
+  const buyerIds = sql`
+    SELECT id FROM buyers
+    WHERE ${buildExactCondition({textColumn: sql`search_name`}, searchText)}`;
+  const nameMatches =
+    query.statusGroup in OPEN_GROUP_CONDITIONS
+      ? selectNewestNumbers(
+          sql`${filter} AND buyer_id IN (${buyerIds})`,
+          rowCount,
+        )
+      : selectNewestNumbersPerBuyer(buyerIds, filter, rowCount);
+  const orderNumber = ORDER_NUMBER_PATTERN.exec(searchText)?.[1] ?? null;
+  // Joining the two conditions with OR would scan every order.
+  return sql`
+    (${nameMatches}) UNION
+    SELECT order_number FROM orders WHERE ${filter} AND order_number = ${orderNumber}`;
+}
+
+/** Returns a page of orders, newest first. `q` is a buyer's name or a whole order number. */
+export async function listOrders(executor, query) {
+  const rowCount = query.limit + 1;
+  const rows = await executor.queryRows(sql`
+    SELECT ${LIST_ITEM_COLUMNS} FROM orders
+    WHERE order_number = ANY (ARRAY(
+      SELECT order_number FROM (${selectCandidateNumbers(query, rowCount)}) AS candidates
+      ORDER BY order_number DESC LIMIT ${rowCount}
+    ))
+    ORDER BY order_number DESC`);
+  return buildPage(rows, query.limit, row => [row.orderNumber]);
+}
