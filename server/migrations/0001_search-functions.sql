@@ -1,13 +1,14 @@
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 CREATE EXTENSION IF NOT EXISTS unaccent;
 
--- Folds case and accents. The dictionary is named so that the function is
--- immutable and can be used in generated columns.
+-- Folds case and accents as the app does. Decomposing first covers the accented
+-- letters that unaccent has no rule for. The dictionary is named so that the
+-- function is immutable and can be used in generated columns.
 CREATE FUNCTION normalize_search_text(input text) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
-RETURN lower(public.unaccent('public.unaccent'::regdictionary, input));
+RETURN lower(public.unaccent('public.unaccent'::regdictionary, normalize(input, NFKD)));
 
--- Escapes after normalizing, because unaccent turns the full-width percent
+-- Escapes after normalizing, which turns the full-width percent
 -- sign and underscore into LIKE wildcards.
 CREATE FUNCTION escape_search_text(input text) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT

@@ -52,3 +52,16 @@ CREATE TRIGGER lock_change_feed BEFORE INSERT OR UPDATE ON buyers
   FOR EACH STATEMENT EXECUTE FUNCTION lock_change_feed();
 CREATE TRIGGER assign_revision BEFORE INSERT OR UPDATE ON buyers
   FOR EACH ROW EXECUTE FUNCTION assign_revision();
+
+-- The feed carries the name of whoever set a location, so renaming that user
+-- is a change to those buyers.
+CREATE FUNCTION revise_located_buyers() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM pg_advisory_xact_lock('buyers'::regclass::oid::bigint);
+  UPDATE buyers SET revision = revision WHERE location_captured_by = NEW.id AND deleted_at IS NULL;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER revise_located_buyers AFTER UPDATE OF display_name ON users
+  FOR EACH ROW WHEN (OLD.display_name <> NEW.display_name)
+  EXECUTE FUNCTION revise_located_buyers();

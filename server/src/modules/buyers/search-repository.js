@@ -11,6 +11,7 @@ export function searchBuyers(database, {needsLocation, ...query}) {
     ...BUYER_TABLE,
     textColumn: sql`search_text`,
     phoneColumn: sql`phone_digits`,
+    hasPrefixSearch: true,
     filter: needsLocation ? sql`lat IS NULL` : sql`true`,
   };
   return searchRecords(database, source, query);
@@ -22,6 +23,7 @@ export function searchBuyerOptions(database, query) {
     ...BUYER_TABLE,
     columns: SUMMARY_COLUMNS,
     textColumn: sql`option_search_text`,
+    hasPrefixSearch: true,
   };
   return searchRecords(database, source, query);
 }

@@ -1,8 +1,7 @@
 import sql, {join} from 'sql-template-tag';
 import {buildWordsCondition} from '../../database/sql-fragments.js';
 
-// One or two letters are contained in too many names to be a useful filter.
-const NAME_PREFIX_PATTERN = /^[\p{L}\p{N}]{1,2}$/u;
+const SHORT_QUERY_PATTERN = /^[\p{L}\p{N}]{1,2}$/u;
 const PHONE_NUMBER_PATTERN = /^[\d\s()+./-]+$/;
 const MIN_PHONE_DIGIT_COUNT = 3;
 // Codes and numbers are excluded: one different digit names another record.
@@ -31,7 +30,10 @@ export function buildExactCondition(source, searchText) {
   if (searchText === '') {
     return sql`true`;
   }
-  if (NAME_PREFIX_PATTERN.test(searchText.normalize('NFC'))) {
+  if (
+    source.hasPrefixSearch &&
+    SHORT_QUERY_PATTERN.test(searchText.normalize('NFC'))
+  ) {
     return sql`search_name LIKE escape_search_text(${searchText}) || '%'`;
   }
   const wordConditions = splitWords(searchText).map(word =>
@@ -47,12 +49,30 @@ export function hasTypoTolerantWord(searchText) {
   );
 }
 
+/** Returns `word` with each pair of adjacent letters swapped in turn. */
+function listTranspositions(word) {
+  const letters = [...word.normalize('NFC')];
+  return letters
+    .slice(1)
+    .map((letter, index) =>
+      letters.toSpliced(index, 2, letter, letters[index]).join(''),
+    );
+}
+
+// Transpositions are matched apart: one swap changes most trigrams of a short word.
+function buildTypoCondition({textColumn}, word) {
+  const spellingConditions = [word, ...listTranspositions(word)].map(spelling =>
+    buildWordsCondition(textColumn, spelling),
+  );
+  return sql`(${join(spellingConditions, ' OR ')}
+    OR normalize_search_text(${word}) <% ${textColumn})`;
+}
+
 /** Builds the condition that a row matches every word, allowing for typos. */
 export function buildFuzzyCondition(source, searchText) {
   const wordConditions = splitWords(searchText).map(word =>
     TYPO_TOLERANT_WORD_PATTERN.test(word)
-      ? sql`(${buildSubstringCondition(source, word)}
-          OR normalize_search_text(${word}) <% ${source.textColumn})`
+      ? buildTypoCondition(source, word)
       : buildSubstringCondition(source, word),
   );
   return sql`(${join(wordConditions, ' AND ')})`;

@@ -13,6 +13,8 @@ import {
  * @property {Sql} columns The select list.
  * @property {Sql} textColumn The normalized text that words are matched against.
  * @property {Sql} [phoneColumn] The digits that phone numbers are matched against.
+ * @property {boolean} [hasPrefixSearch] One or two letters or digits match only
+ *   the start of the name. For large tables: a trigram index needs three.
  * @property {Sql} [filter] A condition that every result meets.
  */
 
@@ -46,7 +48,7 @@ export async function listExactMatches(
 
 function listFuzzyMatches(database, source, {q, limit}) {
   return database.runTransaction(async transaction => {
-    // The default of 0.6 misses two transposed letters in a short name.
+    // The default of 0.6 misses one wrong letter in a short name.
     await transaction.execute(
       sql`SET LOCAL pg_trgm.word_similarity_threshold = 0.4`,
     );
