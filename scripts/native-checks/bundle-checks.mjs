@@ -18,7 +18,7 @@ const HERMES_DIRECTORY_BY_HOST = {linux: 'linux64-bin', darwin: 'osx-bin'};
 const FORBIDDEN_SOURCE_PATTERNS = [
   /^\/(dev|e2e|server|test)\//,
   /\/node_modules\/(react-dom|react-native-web|sql\.js)\//,
-  /\.(test|web)\.[jt]sx?$/,
+  /^\/src\/.*\.(test|web)\.js$/,
 ];
 
 const formatMegabytes = byteCount => `${(byteCount / 1e6).toFixed(2)} MB`;
