@@ -85,7 +85,7 @@ export const androidChecks = {
     const intents = readManifest().queries[0].intent;
     assert.deepEqual(
       intents.map(({data}) => data[0]['android:scheme']),
-      ['google.navigation', 'waze'],
+      ['geo', 'google.navigation', 'waze'],
     );
   },
 
