@@ -57,3 +57,58 @@ CREATE TABLE order_lines (
 );
 
 CREATE INDEX order_lines_product_id ON order_lines (product_id);
+
+-- An order's total_cents and item_count equal the sums of its lines at the end
+-- of every statement, so one statement must write both. Most triggers run once
+-- per statement rather than per row, which keeps bulk inserts fast.
+CREATE FUNCTION check_order_totals(order_ids uuid[]) RETURNS void LANGUAGE plpgsql AS $$
+DECLARE
+  invalid_order_number integer;
+BEGIN
+  SELECT min(order_number) INTO invalid_order_number
+  FROM orders, LATERAL (
+    SELECT sum(line_cents) AS total_cents, sum(quantity) AS item_count
+    FROM order_lines WHERE order_id = orders.id
+  ) AS sums
+  WHERE orders.id = ANY (order_ids)
+    AND (orders.total_cents, orders.item_count) IS DISTINCT FROM (sums.total_cents, sums.item_count);
+  IF invalid_order_number IS NOT NULL THEN
+    RAISE check_violation USING MESSAGE = format(
+      'total_cents or item_count of order %s differs from the sum of its lines', invalid_order_number
+    );
+  END IF;
+END $$;
+
+CREATE FUNCTION check_inserted_orders() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM check_order_totals(ARRAY(SELECT id FROM inserted_orders));
+  RETURN NULL;
+END $$;
+
+CREATE FUNCTION check_updated_order() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM check_order_totals(ARRAY[NEW.id]);
+  RETURN NULL;
+END $$;
+
+CREATE FUNCTION check_changed_lines() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM check_order_totals(ARRAY(SELECT DISTINCT order_id FROM changed_lines));
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER check_inserted_orders AFTER INSERT ON orders
+  REFERENCING NEW TABLE AS inserted_orders
+  FOR EACH STATEMENT EXECUTE FUNCTION check_inserted_orders();
+-- Per row, because only a row trigger can skip the updates that change a status.
+CREATE TRIGGER check_updated_order AFTER UPDATE OF total_cents, item_count ON orders
+  FOR EACH ROW EXECUTE FUNCTION check_updated_order();
+CREATE TRIGGER check_inserted_lines AFTER INSERT ON order_lines
+  REFERENCING NEW TABLE AS changed_lines
+  FOR EACH STATEMENT EXECUTE FUNCTION check_changed_lines();
+CREATE TRIGGER check_updated_lines AFTER UPDATE ON order_lines
+  REFERENCING NEW TABLE AS changed_lines
+  FOR EACH STATEMENT EXECUTE FUNCTION check_changed_lines();
+CREATE TRIGGER check_deleted_lines AFTER DELETE ON order_lines
+  REFERENCING OLD TABLE AS changed_lines
+  FOR EACH STATEMENT EXECUTE FUNCTION check_changed_lines();

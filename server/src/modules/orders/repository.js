@@ -72,9 +72,10 @@ export function summarizeOpenOrders(executor) {
       count(DISTINCT buyer_id) FILTER (WHERE is_routable) AS routable_stop_count
     FROM (
       SELECT status, total_cents, buyer_id,
-        status = 'unrouted' AND buyer_id NOT IN (
-          SELECT id FROM buyers WHERE deleted_at IS NULL AND lat IS NULL
-        ) AS is_routable
-      FROM orders WHERE status <> 'archived'
+        status = 'unrouted' AND unlocated_buyers.id IS NULL AS is_routable
+      FROM orders
+      LEFT JOIN buyers AS unlocated_buyers
+        ON unlocated_buyers.id = buyer_id AND deleted_at IS NULL AND lat IS NULL
+      WHERE status <> 'archived'
     ) AS open_orders`);
 }
