@@ -1,0 +1,61 @@
+import sql from 'sql-template-tag';
+import {
+  buildAssignments,
+  buildInsertValues,
+} from '../../database/sql-fragments.js';
+
+/** Locks a route. Always call it before `lockOrders`, never after. */
+export function lockRoute(transaction, id) {
+  return transaction.queryRow(
+    sql`SELECT id FROM routes WHERE id = ${id} FOR UPDATE`,
+  );
+}
+
+export async function insertRoute(transaction, route) {
+  const {id} = await transaction.queryRow(
+    sql`INSERT INTO routes ${buildInsertValues(route)} RETURNING id`,
+  );
+  return id;
+}
+
+export async function findRouteIdsByOrigin(executor, origin) {
+  const routes = await executor.queryRows(sql`
+    SELECT id FROM routes
+    WHERE created_by = ${origin.createdBy} AND idempotency_key = ${origin.idempotencyKey}`);
+  return routes.map(route => route.id);
+}
+
+export function updateRoute(transaction, id, changes) {
+  return transaction.execute(
+    sql`UPDATE routes SET ${buildAssignments(changes)} WHERE id = ${id}`,
+  );
+}
+
+export function deleteRoute(transaction, id) {
+  return transaction.execute(sql`DELETE FROM routes WHERE id = ${id}`);
+}
+
+/**
+ * Blocks writes to buyers until the transaction ends. Inserting stops locks their
+ * buyers one by one, which could otherwise deadlock with an import that updates them.
+ */
+export function lockBuyerWrites(transaction) {
+  return transaction.execute(
+    sql`SELECT pg_advisory_xact_lock_shared('buyers'::regclass::oid::bigint)`,
+  );
+}
+
+/** Makes `buyerIds` the route's stops, in that sequence. A remaining stop keeps its id. */
+export function replaceStops(transaction, routeId, buyerIds) {
+  return transaction.execute(sql`
+    WITH removed_stops AS (
+      DELETE FROM route_stops WHERE route_id = ${routeId} AND buyer_id <> ALL (${buyerIds})
+    )
+    INSERT INTO route_stops (route_id, buyer_id, sequence, loading_position)
+    SELECT ${routeId}, buyer_id, sequence, ${buyerIds.length} - sequence + 1
+    FROM unnest(${buyerIds}::uuid[]) WITH ORDINALITY AS stop (buyer_id, sequence)
+    ON CONFLICT (route_id, buyer_id) DO UPDATE SET
+      sequence = excluded.sequence,
+      loading_position = excluded.loading_position,
+      buyer_snapshot = NULL`);
+}

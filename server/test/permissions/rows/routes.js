@@ -1,0 +1,18 @@
+export default {
+  'GET /routes': ['routes.view'],
+  'GET /routes/{id}': ['routes.view'],
+  'GET /routes/routable-orders': ['routes.plan'],
+  'GET /routes/drivers': ['routes.plan'],
+  'POST /routes': ['routes.plan'],
+  'POST /routes/batch': ['routes.plan'],
+  'PUT /routes/{id}': ['routes.plan'],
+  'DELETE /routes/{id}': ['routes.plan'],
+  'PUT /routes/{id}/driver': ['routes.plan'],
+  'POST /routes/{id}/start': ['routes.view'],
+  'POST /routes/{id}/complete': ['routes.view'],
+  'POST /routes/{id}/stops/{stopId}/deliver': ['routes.view'],
+  'POST /routes/{id}/stops/{stopId}/record-failure': ['routes.view'],
+  'POST /routes/{id}/stops/{stopId}/undo-outcome': ['routes.view'],
+  'POST /orders/{id}/deliver': ['orders.view', 'routes.view'],
+  'POST /orders/{id}/undo-delivery': ['orders.view', 'routes.view'],
+};
