@@ -52,7 +52,7 @@ function selectCandidateNumbers(query, rowCount) {
   }
   const buyerIds = sql`
     SELECT id FROM buyers
-    WHERE ${buildExactCondition({textColumn: sql`search_name`}, searchText)}`;
+    WHERE ${buildExactCondition({textColumn: sql`search_name`, hasPrefixSearch: true}, searchText)}`;
   const nameMatches =
     query.statusGroup in OPEN_GROUP_CONDITIONS
       ? selectNewestNumbers(
