@@ -14,12 +14,14 @@ import {accessControlPlugin} from './plugins/access-control.js';
 import {accessTokensPlugin} from './plugins/access-tokens.js';
 import {errorMappingPlugin, sendError} from './plugins/error-mapping.js';
 import {httpPolicyPlugin} from './plugins/http-policy.js';
+import {jsonBodyPlugin} from './plugins/json-body.js';
 import {openApiPlugin} from './plugins/openapi.js';
 import {periodicCleanupPlugin} from './plugins/periodic-cleanup.js';
 
 const PLUGINS = [
   errorMappingPlugin,
   httpPolicyPlugin,
+  jsonBodyPlugin,
   openApiPlugin,
   accessTokensPlugin,
   accessControlPlugin,
