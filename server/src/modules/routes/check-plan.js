@@ -1,7 +1,10 @@
 // A plan is the body that describes one route: {date, driverId, stops: [{buyerId, orderIds}]}.
 import {ApiError, createValidationError} from '../../errors.js';
 import {lockDriver} from './driver-repository.js';
-import {findBuyersWithoutLocation, lockOrders} from './order-repository.js';
+import {
+  findBuyersWithoutLocation,
+  lockRouteOrders,
+} from './order-repository.js';
 import {lockBuyerWrites} from './repository.js';
 
 export function getOrderIds(stops) {
@@ -79,7 +82,7 @@ async function checkBuyerLocations(transaction, stops) {
  */
 export async function lockRoutableOrders(transaction, stops, routeId = null) {
   await lockBuyerWrites(transaction);
-  const orders = await lockOrders(transaction, {
+  const orders = await lockRouteOrders(transaction, {
     routeId,
     orderIds: getOrderIds(stops),
   });

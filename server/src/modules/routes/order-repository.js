@@ -19,7 +19,7 @@ export function findRoutableBuyers(executor, {includeAmounts}) {
  * Locks the orders of `routeId` and those in `orderIds`. Call it once per
  * transaction: locking by id in one statement is what rules out deadlocks.
  */
-export function lockOrders(transaction, {routeId = null, orderIds = []}) {
+export function lockRouteOrders(transaction, {routeId = null, orderIds = []}) {
   return transaction.queryRows(sql`
     SELECT id, order_number, buyer_id, route_id FROM orders
     WHERE route_id = ${routeId} OR id = ANY (${orderIds})

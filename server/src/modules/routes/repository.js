@@ -4,7 +4,7 @@ import {
   buildInsertValues,
 } from '../../database/sql-fragments.js';
 
-/** Locks a route. Always call it before `lockOrders`, never after. */
+/** Locks a route. Always call it before `lockRouteOrders`, never after. */
 export function lockRoute(transaction, id) {
   return transaction.queryRow(
     sql`SELECT id FROM routes WHERE id = ${id} FOR UPDATE`,
