@@ -1,15 +1,13 @@
 import {observer} from 'mobx-react-lite';
-import {StyleSheet} from 'react-native';
 
 import {strings} from '../../constants/strings';
-import {spacing} from '../../constants/theme';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useSession} from '../../hooks/useSession';
 import {AlertBanner} from '../AlertBanner/AlertBanner';
 
 const {offline, retry} = strings.common;
 
-export const OfflineBanner = observer(function OfflineBanner() {
+export const OfflineBanner = observer(function OfflineBanner({style}) {
   const {connection, sync} = useSession();
   const {formatRecentInstant} = useFormatters();
   if (!connection.isOffline) {
@@ -27,15 +25,7 @@ export const OfflineBanner = observer(function OfflineBanner() {
       }
       actionLabel={retry}
       onAction={() => connection.probeServer()}
-      style={styles.banner}
+      style={style}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  banner: {
-    marginHorizontal: spacing.lg,
-    marginTop: spacing.xs,
-    marginBottom: spacing.sm,
-  },
 });

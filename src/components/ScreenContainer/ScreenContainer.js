@@ -3,13 +3,15 @@ import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 
 import {SCREENS} from '../../constants/screenNames';
 import {strings} from '../../constants/strings';
+import {spacing} from '../../constants/theme';
 import {useAppTheme} from '../../hooks/useAppTheme';
 import {IconAction} from '../IconAction/IconAction';
 import {OfflineBanner} from '../OfflineBanner/OfflineBanner';
+import {RejectedCaptureBanner} from '../RejectedCaptureBanner/RejectedCaptureBanner';
 import {TopAppBar} from '../TopAppBar/TopAppBar';
 
 /**
- * The frame of a signed-in screen: top bar, offline banner, content and footer,
+ * The frame of a signed-in screen: top bar, banners, content and footer,
  * kept above the keyboard. A tab's bar ends with the Settings action.
  *
  * @param {object} props The props of `TopAppBar`; `onBack` defaults to going back.
@@ -46,7 +48,8 @@ export function ScreenContainer({
         }
         {...barProps}
       />
-      <OfflineBanner />
+      <OfflineBanner style={styles.banner} />
+      <RejectedCaptureBanner style={styles.banner} />
       <View style={styles.fill}>{children}</View>
       {footer}
     </KeyboardAvoidingView>
@@ -55,4 +58,9 @@ export function ScreenContainer({
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
+  banner: {
+    marginHorizontal: spacing.lg,
+    marginTop: spacing.xs,
+    marginBottom: spacing.sm,
+  },
 });

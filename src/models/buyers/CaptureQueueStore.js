@@ -3,6 +3,7 @@ import {flow, getEnv, getParent, types} from 'mobx-state-tree';
 import {coalesceCalls} from '../../utils/coalesceCalls';
 
 const REJECTION_STATUSES = [400, 404, 409];
+const SUBMIT_TIMEOUT_MS = 3000;
 
 /** A rejection is final. Any other failure leaves the capture pending. */
 function isRejection(error) {
@@ -25,6 +26,11 @@ export const CaptureQueueStore = types
     get rejectedCaptures() {
       return self.captures.filter(capture => capture.rejectionCode !== null);
     },
+
+    findPendingLocation(buyerId) {
+      return self.pendingCaptures.find(capture => capture.buyerId === buyerId)
+        ?.location;
+    },
   }))
   .actions(self => {
     const {adapters, api, captureQueue} = getEnv(self);
@@ -45,6 +51,16 @@ export const CaptureQueueStore = types
       }
     }
 
+    function waitWithTimeout(promise) {
+      let timerId;
+      const timeout = new Promise(resolve => {
+        timerId = adapters.clock.setTimeout(resolve, SUBMIT_TIMEOUT_MS);
+      });
+      return Promise.race([promise, timeout]).finally(() =>
+        adapters.clock.clearTimeout(timerId),
+      );
+    }
+
     return {
       loadCaptures: flow(function* () {
         if (session.user) {
@@ -57,14 +73,16 @@ export const CaptureQueueStore = types
         for (const capture of self.pendingCaptures) {
           if (!session.isOffline) {
             await sendCapture(capture);
+            await self.loadCaptures();
           }
         }
-        await self.loadCaptures();
       }),
 
       /**
-       * Queues a capture and tries to send it. Resolves with the capture if it is
-       * still pending or was rejected, and with undefined once the server stored it.
+       * Queues a capture and tries to send it. On a slow connection it resolves
+       * after `SUBMIT_TIMEOUT_MS`, while the sending continues.
+       *
+       * @returns {Promise<'stored' | 'pending' | 'rejected'>}
        */
       async submitCapture(buyer, location) {
         const id = await captureQueue.addCapture({
@@ -73,8 +91,14 @@ export const CaptureQueueStore = types
           buyerName: buyer.name,
           location,
         });
-        await self.sendPendingCaptures();
-        return self.captures.find(capture => capture.id === id);
+        await self.loadCaptures();
+        await waitWithTimeout(self.sendPendingCaptures());
+
+        const capture = self.captures.find(queued => queued.id === id);
+        if (!capture) {
+          return 'stored';
+        }
+        return capture.rejectionCode === null ? 'pending' : 'rejected';
       },
 
       async dismissCapture(id) {

@@ -13,15 +13,20 @@ export function createCaptureQueue(cacheDatabase) {
   });
 
   return {
-    /** Resolves with the id of the new capture. */
-    async addCapture({userId, buyerId, buyerName, location}) {
-      const {id} = await database.queryRow(
-        `INSERT INTO captures (user_id, buyer_id, buyer_name, location)
-         VALUES (?, ?, ?, ?) RETURNING id`,
-        [userId, buyerId, buyerName, JSON.stringify(location)],
-      );
-      return id;
-    },
+    /** Replaces the user's earlier capture of that buyer. Resolves with the new id. */
+    addCapture: ({userId, buyerId, buyerName, location}) =>
+      database.runTransaction(async connection => {
+        await connection.runAsync(
+          'DELETE FROM captures WHERE user_id = ? AND buyer_id = ?',
+          [userId, buyerId],
+        );
+        const {lastInsertRowId} = await connection.runAsync(
+          `INSERT INTO captures (user_id, buyer_id, buyer_name, location)
+           VALUES (?, ?, ?, ?)`,
+          [userId, buyerId, buyerName, JSON.stringify(location)],
+        );
+        return lastInsertRowId;
+      }),
 
     /** Oldest first. `rejectionCode` is null while a capture is pending. */
     async listCaptures(userId) {
