@@ -20,6 +20,11 @@ export function Page(itemSchema) {
   });
 }
 
+/** The response of a list that is not paged. `recordSchema` has a `$id`. */
+export function ItemList(recordSchema) {
+  return Type.Object({items: Type.Array(Type.Ref(recordSchema.$id))});
+}
+
 const KEY_SEPARATOR = '\0';
 
 /** Returns the `keyCount` sort keys in `cursor` as strings, or null without one. */

@@ -52,7 +52,7 @@ test('a batch names the routed orders of all its routes', async () => {
   assert.deepEqual(response.body.details.orderIds, [a.id, c.id]);
 });
 
-test('a failure in the last route creates none', async () => {
+test('an invalid last route leaves the first uncreated', async () => {
   const orders = await addOrders(admin, 2);
   const date = '2030-04-01';
   const [firstPlan, lastPlan] = buildPlanPerOrder(orders, {date});

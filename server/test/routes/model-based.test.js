@@ -44,7 +44,11 @@ const REQUESTS = {
 };
 
 const stepArbitrary = fc.record({
-  operationName: fc.constantFrom(...Object.keys(REQUESTS)),
+  // Planning is weighted, because one outcome is enough to make a route uneditable.
+  operationName: fc.oneof(
+    {weight: 3, arbitrary: fc.constantFrom(...Object.keys(REQUESTS))},
+    {weight: 1, arbitrary: fc.constantFrom('createRoute', 'editRoute')},
+  ),
   orderIndexes: fc.array(fc.nat(), {minLength: 1, maxLength: 4}),
   routeIndex: fc.nat(),
   stopIndex: fc.nat(),

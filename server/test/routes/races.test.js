@@ -192,3 +192,19 @@ testRace('a delivery is undone or archived, never both', async () => {
       : ['ok', 'ok', 'in_progress'],
   );
 });
+
+testRace('a driver is deleted or gets the route, never both', async () => {
+  const driver = await signInUser({permissions: ['routes.view']});
+  const plan = buildPlan(driver, await addOrders(admin, 1));
+
+  const responses = await Promise.all([
+    planner.post('/routes', plan),
+    admin.delete(`/users/${driver.user.id}`),
+  ]);
+
+  const {status} = await admin.get(`/users/${driver.user.id}`);
+  assert.deepEqual(getResults(responses), [
+    status === 404 ? 'validation_failed' : 'ok',
+    'ok',
+  ]);
+});

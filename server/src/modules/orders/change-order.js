@@ -1,5 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
-import {ApiError} from '../../errors.js';
+import {checkVersion} from '../../check-version.js';
 import {trimTextFields} from '../../trim-text-fields.js';
 import {checkEditable} from './check-editable.js';
 import {getOrder} from './get-order.js';
@@ -9,17 +9,6 @@ import {lockOrders, updateOrder} from './write-repository.js';
 function getEditableValues(order) {
   const {buyerId, notes = null, lines} = trimTextFields(order);
   return [buyerId, notes, lines.map(line => [line.productId, line.quantity])];
-}
-
-function checkVersion(order, version) {
-  if (version !== order.version) {
-    throw new ApiError(
-      409,
-      'version_conflict',
-      `version is ${version}, but the stored version is ${order.version}`,
-      {version: order.version},
-    );
-  }
 }
 
 export function changeOrder({database}, id, input) {

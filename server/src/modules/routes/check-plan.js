@@ -5,7 +5,6 @@ import {
   findBuyersWithoutLocation,
   lockRouteOrders,
 } from './order-repository.js';
-import {lockBuyerWrites} from './repository.js';
 
 export function getOrderIds(stops) {
   return stops.flatMap(stop => stop.orderIds);
@@ -81,7 +80,6 @@ async function checkBuyerLocations(transaction, stops) {
  * @param {?string} routeId The route being edited, whose own orders are routable.
  */
 export async function lockRoutableOrders(transaction, stops, routeId = null) {
-  await lockBuyerWrites(transaction);
   const orders = await lockRouteOrders(transaction, {
     routeId,
     orderIds: getOrderIds(stops),

@@ -1,5 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
-import {ApiError} from '../../errors.js';
+import {checkVersion} from '../../check-version.js';
 import {
   checkDriver,
   checkNoDuplicates,
@@ -34,17 +34,6 @@ function isStoredPlan(route, plan) {
   );
 }
 
-function checkVersion(route, version) {
-  if (version !== route.version) {
-    throw new ApiError(
-      409,
-      'version_conflict',
-      `version is ${version}, but the stored version is ${route.version}`,
-      {version: route.version},
-    );
-  }
-}
-
 export function editRoute({database, clock}, user, id, {version, ...plan}) {
   checkNoDuplicates([plan]);
   return database.runTransaction(async transaction => {
@@ -57,11 +46,11 @@ export function editRoute({database, clock}, user, id, {version, ...plan}) {
     checkVersion(route, version);
 
     const {stops, ...fields} = plan;
-    await lockRoutableOrders(transaction, stops, id);
     // A route that needs a driver can be edited before it gets one.
     if (fields.driverId !== route.driverId) {
       await checkDriver(transaction, fields.driverId);
     }
+    await lockRoutableOrders(transaction, stops, id);
     await updateRoute(transaction, id, {
       ...fields,
       ...CLEARED_ESTIMATE,

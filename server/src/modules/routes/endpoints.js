@@ -1,11 +1,12 @@
 import {Type} from 'typebox';
+import {ItemList} from '../../http/pagination.js';
 import {IdParams} from '../../http/schema-types.js';
 import {deliveryEndpoints} from '../deliveries/endpoints.js';
 import {listRoutes} from './list-routes.js';
 import {planningEndpoints} from './planning-endpoints.js';
 import {readRoute} from './read-route.js';
 import {RouteListQuery} from './request-schemas.js';
-import {ItemList, Route, RouteStop, RouteSummary} from './schemas.js';
+import {Route, RouteStop, RouteSummary} from './schemas.js';
 
 export async function routeEndpoints(server) {
   server.addSchema(RouteStop);

@@ -1,4 +1,5 @@
 import {Type} from 'typebox';
+import {ItemList} from '../../http/pagination.js';
 import {
   getRequestOrigin,
   IdempotencyHeaders,
@@ -17,7 +18,7 @@ import {
   RouteEdit,
   RoutePlan,
 } from './request-schemas.js';
-import {Driver, ItemList, RoutableBuyer, Route} from './schemas.js';
+import {Driver, RoutableBuyer, Route} from './schemas.js';
 
 export async function planningEndpoints(server) {
   server.addSchema(RoutableBuyer);

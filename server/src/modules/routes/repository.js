@@ -4,7 +4,7 @@ import {
   buildInsertValues,
 } from '../../database/sql-fragments.js';
 
-/** Locks a route. Always call it before `lockRouteOrders`, never after. */
+/** Locks a route. Call it before `lockRouteOrders`: the reverse order deadlocks. */
 export function lockRoute(transaction, id) {
   return transaction.queryRow(
     sql`SELECT id FROM routes WHERE id = ${id} FOR UPDATE`,
@@ -33,16 +33,6 @@ export function updateRoute(transaction, id, changes) {
 
 export function deleteRoute(transaction, id) {
   return transaction.execute(sql`DELETE FROM routes WHERE id = ${id}`);
-}
-
-/**
- * Blocks writes to buyers until the transaction ends. Inserting stops locks their
- * buyers one by one, which could otherwise deadlock with an import that updates them.
- */
-export function lockBuyerWrites(transaction) {
-  return transaction.execute(
-    sql`SELECT pg_advisory_xact_lock_shared('buyers'::regclass::oid::bigint)`,
-  );
 }
 
 /** Makes `buyerIds` the route's stops, in that sequence. A remaining stop keeps its id. */

@@ -140,7 +140,3 @@ export const Driver = Type.Object(
   {id: Uuid, displayName: Type.String()},
   {$id: 'Driver'},
 );
-
-export function ItemList(recordSchema) {
-  return Type.Object({items: Type.Array(Type.Ref(recordSchema.$id))});
-}
