@@ -22,7 +22,7 @@ const driver = await signInUser({
 });
 await setDepot(admin);
 
-test('an order carries no more of its buyer than the address', async () => {
+test("an order omits its buyer's contact details and notes", async () => {
   const buyer = await addBuyer(admin, {phone: '555-0100', notes: 'Private'});
 
   const order = await addOrder(admin, {buyerId: buyer.id});
