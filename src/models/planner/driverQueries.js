@@ -1,0 +1,3 @@
+export const driverListQuery = {
+  readServer: ({api}) => api.planning.listDrivers(),
+};
