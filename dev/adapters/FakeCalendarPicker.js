@@ -18,11 +18,10 @@ import {ThemedText} from '../../src/components/ThemedText/ThemedText';
 import {radii, sizes, spacing} from '../../src/constants/theme';
 import {useAdapters} from '../../src/hooks/useAdapters';
 import {useAppTheme} from '../../src/hooks/useAppTheme';
+import {toCalendarDate} from '../../src/utils/calendarDates';
 
 const WEEK_OPTIONS = {weekStartsOn: 1};
 const MAXIMUM_WEEK_COUNT = 6;
-
-const formatDateText = date => format(date, 'yyyy-MM-dd');
 
 function listWeeks(month) {
   const days = eachDayOfInterval({
@@ -35,7 +34,7 @@ function listWeeks(month) {
 function DayCell({day, isSelected, onPress}) {
   const {clock} = useAdapters();
   const {colors} = useAppTheme();
-  const isToday = formatDateText(day) === formatDateText(clock.now());
+  const isToday = toCalendarDate(day) === toCalendarDate(clock.now());
   const unselectedColor = isToday ? 'onPrimaryContainer' : 'onSurface';
   return (
     <Pressable
@@ -67,8 +66,8 @@ export function FakeCalendarPicker({value, title, onChange, onDismiss}) {
       <DayCell
         key={day.getTime()}
         day={day}
-        isSelected={formatDateText(day) === value}
-        onPress={() => onChange(formatDateText(day))}
+        isSelected={toCalendarDate(day) === value}
+        onPress={() => onChange(toCalendarDate(day))}
       />
     ) : (
       <View key={day.getTime()} style={styles.cell} />

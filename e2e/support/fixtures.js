@@ -1,9 +1,9 @@
 import {test as baseTest, expect} from '@playwright/test';
+import {createApiClient} from '../../dev/testing/createApiClient';
+import {spawnTestServer} from '../../dev/testing/spawnTestServer';
 import {captureScreenshots} from './captureScreenshots';
-import {createApiClient} from './createApiClient';
 import {createDeviceControls} from './createDeviceControls';
 import {monitorPage} from './monitorPage';
-import {startDemoServer} from './startDemoServer';
 
 async function getDemoPassword(server, username) {
   const logins = await createApiClient(server.url).get('/dev/logins');
@@ -19,7 +19,7 @@ export const test = baseTest.extend({
   // Playwright reads a fixture's dependencies from this pattern.
   // eslint-disable-next-line no-empty-pattern
   async server({}, provide) {
-    const server = await startDemoServer();
+    const server = await spawnTestServer({hasDemoData: true});
     await provide(server);
     await server.stop();
   },
