@@ -4,8 +4,9 @@ import {runLocalSearch} from './local-search.js';
 import {orientRoute} from './orient-route.js';
 import {Tour} from './tour.js';
 
-const START_COUNT = 4;
-const PERTURBATIONS_PER_STOP = 2;
+// At 25 stops, many short runs miss the optimum less often than a few long ones.
+const START_COUNT = 16;
+const PERTURBATIONS_PER_STOP = 0.4;
 // With fewer stops there is only one cycle.
 const MIN_SEARCH_STOP_COUNT = 3;
 
