@@ -1,14 +1,17 @@
-import {normalizeSearchText} from '../../utils/normalizeSearchText';
 import {
-  buildWordsCondition,
-  joinConditions,
-  queryPage,
-} from './cacheStatements';
+  normalizeSearchText,
+  splitSearchWords,
+} from '../../utils/normalizeSearchText';
+import {joinConditions, queryPage} from './cacheStatements';
 import {createFeedTable} from './createFeedTable';
 
+// The matching rules are those of the server's exact search, so that a cached
+// result does not change when the server's replaces it.
+const SHORT_QUERY_PATTERN = /^[\p{L}\p{N}]{1,2}$/u;
+const PHONE_NUMBER_PATTERN = /^[\d\s()+./-]+$/;
 const MIN_PHONE_DIGIT_COUNT = 3;
 
-function getDigits(text) {
+function extractDigits(text) {
   return text.replace(/\D/g, '');
 }
 
@@ -20,19 +23,38 @@ function toRow(buyer) {
     search_text: normalizeSearchText(
       [name, contactName, city, buyerCode].join(' '),
     ),
-    phone_digits: getDigits(phone ?? ''),
+    phone_digits: extractDigits(phone ?? ''),
     has_location: buyer.lat !== null,
     record: buyer,
   };
 }
 
-function buildSearchCondition(searchText) {
-  const digits = getDigits(searchText);
+function buildPhoneCondition(text) {
+  const digits = extractDigits(text);
   const isPhoneNumber =
-    /^[\d\s()+.-]+$/.test(searchText) && digits.length >= MIN_PHONE_DIGIT_COUNT;
+    PHONE_NUMBER_PATTERN.test(text) && digits.length >= MIN_PHONE_DIGIT_COUNT;
+  return isPhoneNumber && {sql: 'instr(phone_digits, ?)', params: [digits]};
+}
+
+function buildWordCondition(word) {
   return joinConditions('OR', [
-    buildWordsCondition('search_text', searchText),
-    isPhoneNumber && {sql: 'instr(phone_digits, ?)', params: [digits]},
+    {sql: 'instr(search_text, ?)', params: [word]},
+    buildPhoneCondition(word),
+  ]);
+}
+
+function buildSearchCondition(searchText) {
+  if (SHORT_QUERY_PATTERN.test(searchText.normalize('NFC'))) {
+    // The pattern admits no GLOB wildcard.
+    return {
+      sql: 'search_name GLOB ?',
+      params: [`${normalizeSearchText(searchText)}*`],
+    };
+  }
+  const words = splitSearchWords(searchText);
+  return joinConditions('OR', [
+    joinConditions('AND', words.map(buildWordCondition)),
+    words.length > 1 && buildPhoneCondition(searchText),
   ]);
 }
 
@@ -56,5 +78,10 @@ export function createBuyerCache(database) {
         paging,
       );
     },
+
+    countBuyers: () =>
+      database.queryRow(`
+        SELECT (SELECT count(*) FROM buyers) AS allCount,
+          (SELECT count(*) FROM buyers WHERE has_location = 0) AS needsLocationCount`),
   };
 }
