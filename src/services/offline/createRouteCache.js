@@ -31,14 +31,17 @@ export function createRouteCache(database) {
       ),
 
     replaceRange: (range, routes) =>
-      database.runTransaction(connection =>
-        replaceRows(
+      database.runTransaction(async connection => {
+        await replaceRows(
           connection,
           'routes',
           buildRangeCondition(range),
           routes.map(toRow),
-        ),
-      ),
+        );
+        await connection.execAsync(
+          'DELETE FROM loaded_lines WHERE route_id NOT IN (SELECT id FROM routes)',
+        );
+      }),
 
     async listRange(range) {
       const {sql, params} = buildRangeCondition(range);
@@ -48,5 +51,40 @@ export function createRouteCache(database) {
       );
       return rows.map(row => JSON.parse(row.summary));
     },
+
+    async findAcknowledgedPlan(routeId) {
+      const row = await database.queryRow(
+        'SELECT acknowledged_plan FROM routes WHERE id = ?',
+        [routeId],
+      );
+      return JSON.parse(row?.acknowledged_plan ?? null);
+    },
+
+    saveAcknowledgedPlan: (routeId, plan) =>
+      database.execute('UPDATE routes SET acknowledged_plan = ? WHERE id = ?', [
+        JSON.stringify(plan),
+        routeId,
+      ]),
+
+    async listLoadedLineKeys(routeId) {
+      const rows = await database.queryRows(
+        'SELECT line_key FROM loaded_lines WHERE route_id = ?',
+        [routeId],
+      );
+      return rows.map(row => row.line_key);
+    },
+
+    saveLoadedLineKeys: (routeId, lineKeys) =>
+      database.execute(
+        'INSERT OR IGNORE INTO loaded_lines SELECT ?, value FROM json_each(?)',
+        [routeId, JSON.stringify(lineKeys)],
+      ),
+
+    deleteLoadedLineKeys: (routeId, lineKeys) =>
+      database.execute(
+        `DELETE FROM loaded_lines
+         WHERE route_id = ? AND line_key IN (SELECT value FROM json_each(?))`,
+        [routeId, JSON.stringify(lineKeys)],
+      ),
   };
 }

@@ -42,7 +42,8 @@ export const CACHE_MIGRATIONS = [
     driver_id TEXT NOT NULL,
     status TEXT NOT NULL,
     summary TEXT NOT NULL,
-    record TEXT
+    record TEXT,
+    acknowledged_plan TEXT
   );
 
   CREATE TABLE loaded_lines (
