@@ -1,1 +1,78 @@
-export const products = {};
+import {formatCount} from './formatCount';
+
+export const products = {
+  catalog: {
+    search: 'Search name or ID',
+    activeFilter: 'Active',
+    inactiveFilter: 'Inactive',
+    count: count => formatCount(count, 'product'),
+    matches: 'Matches',
+    priceColumn: 'Price per unit',
+    add: 'Add product',
+    emptyTitle: 'No products yet',
+    emptyMessage: 'Add what you sell, with its ID, unit and price.',
+    emptyReadOnlyMessage: 'Products show here once your team adds them.',
+    noActiveTitle: 'No active products',
+    noActiveMessage: 'Every product is under Inactive, so none can be ordered.',
+    noInactiveTitle: 'No inactive products',
+    noInactiveMessage: 'Every product can be added to an order.',
+  },
+
+  form: {
+    newTitle: 'New product',
+    editTitle: 'Edit product',
+    viewTitle: 'Product',
+    productCode: 'Product ID',
+    name: 'Name',
+    unit: 'Unit',
+    unitPlaceholder: 'Case of 12',
+    price: 'Price',
+    pricePlaceholder: '0.00',
+    productCodeRequired: 'Enter the product’s ID',
+    productCodeInUse: 'ID already in use',
+    productCodeInUseHint:
+      'Enter an ID that no other product has, active or inactive.',
+    nameRequired: 'Enter the product’s name',
+    unitRequired: 'Enter the unit',
+    priceNote: 'Existing orders keep their old price.',
+    save: 'Save product',
+    saved: 'Product saved',
+  },
+
+  priceErrors: {
+    empty: 'Enter the price',
+    ambiguous: 'This reads two ways. Write it like 1250 or 1.25',
+    negative: 'A price can’t be negative',
+    too_many_decimals: 'Use two decimals at most',
+    too_large: 'Enter a price under 1,000,000',
+    invalid: 'Enter a price like 4.35',
+  },
+
+  removal: {
+    action: 'Delete product',
+    deleted: {
+      title: name => `Delete ${name}?`,
+      message: 'It leaves the catalog for everyone. This can’t be undone.',
+      confirm: 'Delete',
+      toast: {title: 'Product deleted'},
+    },
+    deactivated: {
+      title: name => `Deactivate ${name}?`,
+      message:
+        'It’s on existing orders, so it’s deactivated instead of deleted. Those orders keep it, and new ones can’t add it.',
+      confirm: 'Deactivate',
+      toast: {
+        title: 'Product deactivated',
+        message: 'It’s on existing orders. Find it under Inactive.',
+      },
+    },
+  },
+
+  inactive: {
+    title: 'Inactive',
+    message: 'It can’t be added to orders.',
+    reactivate: 'Reactivate',
+    reactivateLabel: name => `Reactivate ${name}`,
+    reactivated: 'Product reactivated',
+  },
+};
