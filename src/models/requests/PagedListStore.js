@@ -60,7 +60,7 @@ export const PagedListStore = RemoteRecordStore.named('PagedListStore')
         const {params} = self;
         const shownCount = self.isCurrent ? self.items.length : 0;
         let list = await readPage(read, services, params);
-        while (list.nextCursor && list.items.length < shownCount) {
+        while (list?.nextCursor && list.items.length < shownCount) {
           list = appendPage(
             list,
             await readPage(read, services, params, list.nextCursor),
