@@ -1,3 +1,13 @@
+import {expect} from '@playwright/test';
+
+async function readLastSyncRow({cacheDatabase}) {
+  const connection = await cacheDatabase.openDatabase('cache.db');
+  return connection.getFirstAsync(
+    "SELECT value FROM cached_values WHERE key = 'lastSyncedAt'",
+    [],
+  );
+}
+
 /** Controls the simulated phone of the preview that is open in `page`. */
 export function createDeviceControls(page) {
   const waitForPreview = () =>
@@ -28,6 +38,8 @@ export function createDeviceControls(page) {
         values => window.cratelanePreview.device.updateSettings(values),
         changes,
       ),
+    waitForFirstSync: () =>
+      expect.poll(() => evaluateAdapters(readLastSyncRow)).not.toBeNull(),
     advanceClock: durationMs =>
       evaluateAdapters(({clock}, value) => clock.advance(value), durationMs),
     getOpenedUrls: () =>
