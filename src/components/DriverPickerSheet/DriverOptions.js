@@ -2,7 +2,7 @@ import xor from 'lodash/xor';
 import {observer} from 'mobx-react-lite';
 
 import {useRemoteRecord} from '../../hooks/useQuery';
-import {driverListQuery} from '../../models/planner/driverQueries';
+import {driverListQuery} from '../../models/planner/plannerQueries';
 import {CheckboxField} from '../CheckboxField/CheckboxField';
 import {IconTile} from '../IconTile/IconTile';
 import {ListCard} from '../ListCard/ListCard';

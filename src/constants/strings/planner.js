@@ -1,3 +1,5 @@
+import sumBy from 'lodash/sumBy';
+
 import {formatCount} from './formatCount';
 
 const MAX_LISTED_NAME_COUNT = 3;
@@ -66,8 +68,10 @@ export const planner = {
     selectAll: 'Select all',
     clearAll: 'Clear all',
     stopFraction: formatFraction,
-    orderNumbers: orders =>
-      orders.map(order => `#${order.orderNumber}`).join(', '),
+    orderSummary(orders) {
+      const orderNumbers = orders.map(order => `#${order.orderNumber}`);
+      return `${orderNumbers.join(', ')} · ${formatItems(sumBy(orders, 'itemCount'))}`;
+    },
     ordersOf: buyerName => `Orders of ${buyerName}`,
     noLocation: 'No location',
     noLocationHint: 'Opens the buyer, to set a location',
@@ -87,10 +91,12 @@ export const planner = {
     optimizing: 'Finding the shortest stop order…',
     optimized: 'Stop order optimized',
     distanceSaved: distance => `Optimized · ${distance} shorter`,
-    alreadyShortest: 'Your order was already the shortest',
-    manual: 'Your own stop order',
-    optimizationFailedTitle: 'Couldn’t optimize',
-    optimizationFailedMessage: 'The stops keep your order. Drag to change it.',
+    alreadyShortest: 'Already the shortest order',
+    manual: 'Drag stops to reorder',
+    optimizationFailed: {
+      title: 'Couldn’t optimize',
+      message: 'Stops keep their order. Drag to change it.',
+    },
     estimateFailed: 'Couldn’t update the distance',
     stopLabel: (sequence, name) => `Stop ${sequence}, ${name}`,
     stopPosition: (sequence, stopCount) => `Stop ${sequence} of ${stopCount}`,
@@ -102,8 +108,8 @@ export const planner = {
     removeStop: 'Remove from the plan',
     routeFull: stopCount => `Full · ${formatStops(stopCount)}`,
     stopMoved: (stopName, driverName) => `${stopName} moved to ${driverName}`,
-    swapTitle: 'Swap routes',
-    swapSubtitle: driverName => `Who takes ${driverName}’s route?`,
+    swap: 'Swap driver',
+    swapSubtitle: driverName => `Who swaps routes with ${driverName}?`,
     emptyTitle: 'No stops left',
     emptyMessage: 'Go back to choose other stops.',
   },
@@ -117,7 +123,7 @@ export const planner = {
   unavailableOrders: {
     title: count => `${formatOrders(count)} no longer available`,
     message: orders =>
-      `Someone else routed or changed ${orders.map(formatOrder).join(', ')}. The rest of your plan is kept.`,
+      `Someone else routed or changed ${formatNames(orders.map(formatOrder))}. The rest of your plan is kept.`,
     dismiss: 'OK',
   },
 
@@ -128,10 +134,9 @@ export const planner = {
       `Splitting ${formatStops(stopCount)} among ${formatDrivers(driverCount)}. This takes a few seconds.`,
     splitFailedTitle: 'Couldn’t split the day',
     splitFailedMessage: reason => `${reason} Your selection is kept.`,
-    optimizerBusy: 'The server is busy with other plans.',
+    errors: {optimizer_busy: 'The server is busy with other plans.'},
+    splitAgain: 'Split the day again',
     planOneRoute: 'Plan one route at a time',
-    changed: 'You changed this plan',
-    routeLabel: (label, driverName) => `Route ${label}, ${driverName}`,
     leftOut: count => `${count.toLocaleString('en-US')} left out:`,
     noLocationReason: names => `${formatNames(names)}, no location`,
     notSelectedReason: names => `${formatNames(names)}, not selected`,
@@ -143,9 +148,10 @@ export const planner = {
     edit: 'Save route',
     created: count => (count > 1 ? `${count} routes created` : 'Route created'),
     edited: 'Route saved',
-    alreadyCreatedTitle: 'Your first attempt went through',
-    alreadyCreatedMessage:
-      'Later changes weren’t saved. Open a route to edit it.',
+    earlierAttempt: {
+      title: 'Your first attempt went through',
+      message: 'Later changes weren’t saved. Open a route to edit it.',
+    },
     loadLatest: 'Load latest',
     errors: {
       buyer_location_missing: 'A buyer no longer has a location.',

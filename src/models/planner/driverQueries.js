@@ -1,3 +1,0 @@
-export const driverListQuery = {
-  readServer: ({api}) => api.planning.listDrivers(),
-};

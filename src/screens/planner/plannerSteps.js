@@ -1,0 +1,6 @@
+/** Screen names of the planner's own stack. */
+export const PLANNER_STEPS = {
+  orderSelection: 'OrderSelection',
+  dayPlan: 'DayPlan',
+  stopSequence: 'StopSequence', // routeIndex
+};

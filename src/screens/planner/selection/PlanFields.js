@@ -1,0 +1,79 @@
+import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {ListCard} from '../../../components/ListCard/ListCard';
+import {PickerField} from '../../../components/PickerField/PickerField';
+import {ToggleSwitch} from '../../../components/ToggleSwitch/ToggleSwitch';
+import {strings} from '../../../constants/strings';
+import {spacing} from '../../../constants/theme';
+import {useAdapters} from '../../../hooks/useAdapters';
+import {useSession} from '../../../hooks/useSession';
+import {formatCalendarDate} from '../../../utils/formatDates';
+
+const text = strings.planner.selection;
+
+/** The date, the drivers and, for several drivers, how to split the work. */
+export const PlanFields = observer(function PlanFields({draft, onDriverPress}) {
+  const {CalendarPicker} = useAdapters();
+  const session = useSession();
+  const [isChoosingDate, setIsChoosingDate] = useState(false);
+  const {date, drivers, isDayPlan, hasEvenWorkloads} = draft;
+
+  function handleDateChange(newDate) {
+    setIsChoosingDate(false);
+    draft.setDate(newDate);
+  }
+
+  return (
+    <>
+      <View style={styles.fields}>
+        <PickerField
+          icon="calendar-blank-outline"
+          label={text.date}
+          value={formatCalendarDate(date)}
+          hint={date < session.getToday() ? text.pastDate : undefined}
+          onPress={() => setIsChoosingDate(true)}
+          style={styles.field}
+        />
+        <PickerField
+          icon={isDayPlan ? 'account-multiple-outline' : 'account-outline'}
+          label={isDayPlan ? text.drivers : text.driver}
+          value={
+            isDayPlan
+              ? text.driverCount(drivers.length)
+              : drivers[0]?.displayName
+          }
+          placeholder={text.driverPlaceholder}
+          onPress={onDriverPress}
+          style={styles.field}
+        />
+      </View>
+      {isDayPlan && (
+        <ListCard>
+          <ToggleSwitch
+            title={text.evenWorkloads}
+            support={
+              hasEvenWorkloads ? text.evenWorkloadsOn : text.evenWorkloadsOff
+            }
+            isOn={hasEvenWorkloads}
+            onChange={draft.setEvenWorkloads}
+          />
+        </ListCard>
+      )}
+      {isChoosingDate && (
+        <CalendarPicker
+          title={text.datePickerTitle}
+          value={date}
+          onChange={handleDateChange}
+          onDismiss={() => setIsChoosingDate(false)}
+        />
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  fields: {flexDirection: 'row', gap: spacing.sm},
+  field: {flex: 1},
+});

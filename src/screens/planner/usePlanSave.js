@@ -1,0 +1,85 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useState} from 'react';
+
+import {SCREENS} from '../../constants/screenNames';
+import {strings} from '../../constants/strings';
+import {useAdapters} from '../../hooks/useAdapters';
+import {useWriteAction} from '../../hooks/useWriteAction';
+import {sendPlan} from '../../models/planner/sendPlan';
+import {showToast} from '../../utils/showToast';
+
+const {save} = strings.planner;
+
+/**
+ * Saves `draft` and then leaves the planner. A failure keeps the plan.
+ * `mayBeStored` is true from sending until the server refuses the plan.
+ */
+export function usePlanSave(draft, input) {
+  const navigation = useNavigation();
+  const [idempotencyKey] = useState(useAdapters().createUuid);
+  const [mayBeStored, setMayBeStored] = useState(false);
+  const [error, setError] = useState(null);
+  const [result, setResult] = useState(null);
+
+  const {runAction, isRunning} = useWriteAction({
+    sendRequest(api) {
+      setError(null);
+      setMayBeStored(true);
+      draft.selection.dismissUnavailableOrders();
+      return sendPlan(api, draft, idempotencyKey);
+    },
+    changedResources: ['routes', 'orders'],
+    onSuccess: setResult,
+    onError(failure) {
+      if (failure.status >= 400 && failure.status < 500) {
+        setMayBeStored(false);
+      }
+      if (failure.code === 'order_not_routable') {
+        draft.removeUnavailableOrders(failure.details.orderIds);
+      } else {
+        setError(failure);
+      }
+    },
+  });
+
+  const leavePlanner = useEffectEvent(({routes, isEarlierAttempt}) => {
+    if (draft.editedRoute) {
+      showToast({title: save.edited});
+      navigation.goBack();
+      return;
+    }
+    showToast(
+      isEarlierAttempt
+        ? {type: 'info', ...save.earlierAttempt}
+        : {title: save.created(routes.length)},
+    );
+    if (draft.isDayPlan) {
+      navigation.popTo(SCREENS.mainTabs, {
+        screen: SCREENS.routeHistory,
+        params: {date: routes[0].date},
+      });
+    } else {
+      navigation.replace(SCREENS.routeView, {routeId: routes[0].id});
+    }
+  });
+
+  // The unsaved changes guard lifts in the render that sets `result`.
+  useEffect(() => {
+    if (result) {
+      leavePlanner(result);
+    }
+  }, [result]);
+
+  return {
+    savePlan: runAction,
+    isSaving: isRunning || result !== null,
+    isSaved: result !== null,
+    mayBeStored,
+    error,
+    loadLatestRoute() {
+      setError(null);
+      draft.setInput(input.data);
+      draft.loadRoute(input.data.route);
+    },
+  };
+}
