@@ -1,0 +1,123 @@
+import {observer} from 'mobx-react-lite';
+import {useEffect, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {EmptyListView} from '../../components/EmptyListView/EmptyListView';
+import {FilterChip} from '../../components/FilterChip/FilterChip';
+import {FloatingActionButton} from '../../components/FloatingActionButton/FloatingActionButton';
+import {PagedList} from '../../components/PagedList/PagedList';
+import {ScreenContainer} from '../../components/ScreenContainer/ScreenContainer';
+import {SearchField} from '../../components/SearchField/SearchField';
+import {FIELD_LIMITS} from '../../constants/fieldLimits';
+import {PERMISSIONS} from '../../constants/permissions';
+import {SCREENS} from '../../constants/screenNames';
+import {strings} from '../../constants/strings';
+import {spacing} from '../../constants/theme';
+import {usePagedList, useRemoteRecord} from '../../hooks/useQuery';
+import {useSearchText} from '../../hooks/useSearchText';
+import {useSession} from '../../hooks/useSession';
+import {
+  buyerCountsQuery,
+  buyerListQuery,
+} from '../../models/buyers/buyerQueries';
+import {BuyerRow} from './BuyerRow';
+
+const {directory} = strings.buyers;
+
+function NoBuyersView({isEveryBuyerLocated, canAdd}) {
+  return isEveryBuyerLocated ? (
+    <EmptyListView
+      icon="map-marker-check-outline"
+      tone="success"
+      title={directory.allLocatedTitle}
+      message={directory.allLocatedMessage}
+    />
+  ) : (
+    <EmptyListView
+      illustration="buyers"
+      title={directory.emptyTitle}
+      message={canAdd ? directory.emptyMessage : directory.emptyReadOnlyMessage}
+    />
+  );
+}
+
+export const BuyerDirectoryScreen = observer(function BuyerDirectoryScreen({
+  navigation,
+}) {
+  const session = useSession();
+  const {q, searchFieldProps} = useSearchText();
+  const [needsLocation, setNeedsLocation] = useState(false);
+  const list = usePagedList(buyerListQuery, {q, needsLocation});
+  const counts = useRemoteRecord(buyerCountsQuery);
+  const listRef = useRef(null);
+  const canAdd = session.hasPermission(PERMISSIONS.buyersEdit);
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({offset: 0, animated: false});
+  }, [q, needsLocation]);
+
+  // Pulling the list down also updates the counts and the offline copy.
+  useEffect(() => {
+    if (list.isRefreshing) {
+      counts.refresh();
+      session.sync.pullResources(['buyers']);
+    }
+  }, [list.isRefreshing, counts, session]);
+
+  return (
+    <ScreenContainer variant="tab" title={strings.common.tabs.buyers}>
+      <View style={styles.controls}>
+        <SearchField
+          placeholder={directory.search}
+          maxLength={FIELD_LIMITS.searchLength}
+          {...searchFieldProps}
+        />
+        <View role="radiogroup" style={styles.filters}>
+          <FilterChip
+            label={directory.allFilter}
+            count={counts.data?.allCount}
+            isSelected={!needsLocation}
+            onPress={() => setNeedsLocation(false)}
+          />
+          <FilterChip
+            label={directory.needsLocationFilter}
+            count={counts.data?.needsLocationCount}
+            icon="map-marker-off"
+            iconColor="warning"
+            isSelected={needsLocation}
+            onPress={() => setNeedsLocation(true)}
+          />
+        </View>
+      </View>
+      <PagedList
+        ref={listRef}
+        list={list}
+        renderRow={(buyer, position) => (
+          <BuyerRow buyer={buyer} {...position} />
+        )}
+        emptyView={
+          <NoBuyersView
+            isEveryBuyerLocated={needsLocation && counts.data?.allCount > 0}
+            canAdd={canAdd}
+          />
+        }
+      />
+      {canAdd && (
+        <FloatingActionButton
+          label={directory.add}
+          isDisabled={session.isOffline}
+          onPress={() => navigation.navigate(SCREENS.buyerEdit)}
+        />
+      )}
+    </ScreenContainer>
+  );
+});
+
+const styles = StyleSheet.create({
+  controls: {
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.lg,
+  },
+  filters: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
+});

@@ -1,0 +1,3 @@
+export function formatAddress({address, city}) {
+  return `${address}, ${city}`;
+}
