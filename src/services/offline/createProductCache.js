@@ -36,5 +36,11 @@ export function createProductCache(database) {
         paging,
       );
     },
+
+    countProducts: () =>
+      database.queryRow(`
+        SELECT count(*) FILTER (WHERE active) AS activeCount,
+          count(*) FILTER (WHERE NOT active) AS inactiveCount
+        FROM products`),
   };
 }
