@@ -42,6 +42,11 @@ export function advanceServerClock(durationMs) {
   return postToServer('/dev/advance-clock', {durationMs});
 }
 
+/** Leaves a new organization: no user, not even `backend.admin`, and no depot. */
+export function resetDatabase() {
+  return postToServer('/dev/reset');
+}
+
 beforeAll(async () => {
   server = await spawnTestServer();
   backend.network = await startNetworkProxy(server.url);
@@ -49,7 +54,7 @@ beforeAll(async () => {
 
 beforeEach(async () => {
   backend.network.reset();
-  await postToServer('/dev/reset');
+  await resetDatabase();
   backend.admin = await addUser({role: 'admin', displayName: 'Test Admin'});
   await backend.admin.api.patch('/settings', {
     depotLat: DEPOT.lat,

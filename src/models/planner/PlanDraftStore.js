@@ -111,7 +111,9 @@ export const PlanDraftStore = types
     }
 
     function resetRoutes(drivers) {
-      self.routes = drivers.map(driver => DraftRouteStore.create({driver}));
+      // Assigning snapshots would reuse the old nodes, with their pending requests.
+      self.routes.clear();
+      self.routes.push(...drivers.map(driver => ({driver})));
     }
 
     return {
