@@ -32,5 +32,5 @@ export function createFleetPool() {
     };
   }
 
-  return {startTask, close: () => pool.destroy()};
+  return {startTask, close: () => pool.close()};
 }

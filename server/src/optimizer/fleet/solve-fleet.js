@@ -4,7 +4,7 @@ import {FleetSolution} from './fleet-solution.js';
 import {insertGreedily} from './greedy-insertion.js';
 import {SearchBudget} from './search-budget.js';
 
-const ITERATIONS_PER_SQRT_STOP = 9000;
+const ITERATIONS_PER_SQRT_STOP = 8000;
 const TIME_LIMIT_MS = 2100;
 
 // Temperatures are multiples of the length per stop of a greedy solution.

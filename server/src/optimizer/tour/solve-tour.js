@@ -4,9 +4,9 @@ import {runLocalSearch} from './local-search.js';
 import {orientRoute} from './orient-route.js';
 import {Tour} from './tour.js';
 
-// At 25 stops, many short runs miss the optimum less often than a few long ones.
-const START_COUNT = 16;
-const PERTURBATIONS_PER_STOP = 0.4;
+// Several short runs miss the optimum less often than one long run.
+const START_COUNT = 10;
+const PERTURBATIONS_PER_STOP = 0.8;
 // With fewer stops there is only one cycle.
 const MIN_SEARCH_STOP_COUNT = 3;
 
