@@ -22,6 +22,7 @@ export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+/** `toBeNull` would serialize the element's whole fiber tree on each failed poll. */
 export function waitForTextToDisappear(text) {
-  return waitFor(() => expect(screen.queryByText(text)).toBeNull());
+  return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 }

@@ -5,6 +5,7 @@ import initSqlJs from 'sql.js';
 import {createFakeAdapters} from '../../dev/adapters/createFakeAdapters';
 import {createApp} from '../../src/createApp';
 import {backend, issueTokens} from './backend';
+import {waitForTextToDisappear} from './interactions';
 
 const WINDOW_METRICS = {
   frame: {x: 0, y: 0, width: 390, height: 844},
@@ -81,8 +82,6 @@ export async function goOffline(phone) {
   return async function goOnline() {
     liftRule();
     phone.connectivityMonitor.emitChange();
-    await waitFor(() =>
-      expect(screen.queryByText(/^You’re offline/)).toBeNull(),
-    );
+    await waitForTextToDisappear(/^You’re offline/);
   };
 }
