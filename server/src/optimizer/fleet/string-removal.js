@@ -27,22 +27,24 @@ export function removeAdjacentStrings(
 
   const removedStops = [];
   const ruinedRouteIndices = [];
-  const neighbors = neighborLists[1 + random.nextInteger(stopCount)];
-  for (
-    let rank = 0;
-    rank < neighbors.length && ruinedRouteIndices.length < stringCount;
-    rank++
-  ) {
-    const routeIndex = solution.routeIndexByNode[neighbors[rank]];
+  const seedStop = 1 + random.nextInteger(stopCount);
+  for (const node of neighborLists[seedStop]) {
+    const routeIndex = solution.routeIndexByNode[node];
     if (routeIndex !== UNASSIGNED && !ruinedRouteIndices.includes(routeIndex)) {
-      removeString(solution, neighbors[rank], maxLength, random, removedStops);
+      removeString(solution, node, maxLength, random, removedStops);
       ruinedRouteIndices.push(routeIndex);
+    }
+    if (ruinedRouteIndices.length === stringCount) {
+      break;
     }
   }
   return removedStops;
 }
 
-/** Moves a string around `stop` to `removedStops`. A split string leaves a gap of stops in the route. */
+/**
+ * Moves a string around `stop` to `removedStops`. A split string has a gap,
+ * whose stops stay in the route.
+ */
 function removeString(solution, stop, maxLength, random, removedStops) {
   const routeIndex = solution.routeIndexByNode[stop];
   const stopCount = solution.stopCounts[routeIndex];
