@@ -1,7 +1,12 @@
-import {splitSearchWords} from '../../utils/normalizeSearchText';
+import {
+  normalizeSearchText,
+  splitSearchWords,
+} from '../../utils/normalizeSearchText';
 
 // A condition is `{sql, params}`. Table and column names come from this
 // directory's code; every value is bound.
+
+const SHORT_QUERY_PATTERN = /^[\p{L}\p{N}]{1,2}$/u;
 
 /**
  * Inserts or updates `rows`, which are objects keyed by column, in one statement.
@@ -49,6 +54,17 @@ export function buildWordsCondition(column, searchText) {
       sql: `instr(${column}, ?)`,
       params: [word],
     })),
+  );
+}
+
+/** A search of one or two characters matches the start of a name. False for any other. */
+export function buildNamePrefixCondition(searchText) {
+  // The pattern admits no GLOB wildcard.
+  return (
+    SHORT_QUERY_PATTERN.test(searchText.normalize('NFC')) && {
+      sql: 'search_name GLOB ?',
+      params: [`${normalizeSearchText(searchText)}*`],
+    }
   );
 }
 

@@ -2,12 +2,15 @@ import {
   normalizeSearchText,
   splitSearchWords,
 } from '../../utils/normalizeSearchText';
-import {joinConditions, queryPage} from './cacheStatements';
+import {
+  buildNamePrefixCondition,
+  joinConditions,
+  queryPage,
+} from './cacheStatements';
 import {createFeedTable} from './createFeedTable';
 
 // The matching rules are those of the server's exact search, so that a cached
 // result does not change when the server's replaces it.
-const SHORT_QUERY_PATTERN = /^[\p{L}\p{N}]{1,2}$/u;
 const PHONE_NUMBER_PATTERN = /^[\d\s()+./-]+$/;
 const MIN_PHONE_DIGIT_COUNT = 3;
 
@@ -44,13 +47,6 @@ function buildWordCondition(word) {
 }
 
 function buildSearchCondition(searchText) {
-  if (SHORT_QUERY_PATTERN.test(searchText.normalize('NFC'))) {
-    // The pattern admits no GLOB wildcard.
-    return {
-      sql: 'search_name GLOB ?',
-      params: [`${normalizeSearchText(searchText)}*`],
-    };
-  }
   const words = splitSearchWords(searchText);
   return joinConditions('OR', [
     joinConditions('AND', words.map(buildWordCondition)),
@@ -64,7 +60,7 @@ export function createBuyerCache(database) {
 
     listBuyers({q = '', needsLocation, ...paging}) {
       const condition = joinConditions('AND', [
-        buildSearchCondition(q),
+        buildNamePrefixCondition(q) || buildSearchCondition(q),
         needsLocation && {sql: 'NOT has_location'},
       ]);
       return queryPage(
