@@ -4,6 +4,7 @@ export function createFakeClock() {
   let nextTimerId = 1;
   let skippedMs = 0;
   let wallClockOffsetMs = 0;
+  let {timeZone} = new Intl.DateTimeFormat().resolvedOptions();
 
   // Timers follow this time, so that `setNow` does not affect them.
   const getMonotonicMs = () => Date.now() + skippedMs;
@@ -36,6 +37,7 @@ export function createFakeClock() {
 
   return {
     now: () => getMonotonicMs() + wallClockOffsetMs,
+    getTimeZone: () => timeZone,
     setTimeout(callback, delayMs = 0) {
       const id = nextTimerId++;
       const timer = {id, callback, dueMs: getMonotonicMs() + delayMs};
@@ -60,6 +62,10 @@ export function createFakeClock() {
     /** Sets the wall clock to `time` (epoch ms or Date) and fires no timer. */
     setNow(time) {
       wallClockOffsetMs = Number(time) - getMonotonicMs();
+    },
+    /** Sets the result of `getTimeZone`; `Date` keeps the host's zone. */
+    setTimeZone(name) {
+      timeZone = name;
     },
     clearAllTimers() {
       [...timers.keys()].forEach(cancelTimer);

@@ -1,6 +1,6 @@
 import {strings} from '../constants/strings';
 
-const METERS_PER_UNIT = {km: 1000, mi: 1609.344};
+export const METERS_PER_UNIT = {km: 1000, mi: 1609.344};
 const DURATION_STEP_MIN = 5;
 
 /** "≈ 42.6 km", or "–" for a null `distanceM`. */

@@ -110,6 +110,12 @@ export const SessionStore = types
         yield self.writeCachedValue(PROFILE_KEY, {user, settings});
       }),
 
+      /** The sync caches `settings`, and supersedes a profile read still in flight. */
+      replaceSettings(settings) {
+        self.settings = settings;
+        self.sync.synchronize();
+      },
+
       invalidateData() {
         self.dataVersion += 1;
       },
