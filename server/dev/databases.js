@@ -36,7 +36,7 @@ async function executeOnServer(statement) {
 }
 
 /** Creates the database if it is missing, migrates it and resolves with its URL. */
-async function prepareDatabase(databaseName) {
+export async function prepareDatabase(databaseName) {
   const matchCount = await executeOnServer(
     sql`SELECT FROM pg_database WHERE datname = ${databaseName}`,
   );
@@ -53,14 +53,17 @@ export function prepareDevelopmentDatabase() {
   return prepareDatabase(new URL(DATABASE_URL).pathname.slice(1));
 }
 
+export function dropDatabase(databaseName) {
+  return executeOnServer(
+    sql`DROP DATABASE ${quoteIdentifier(databaseName)} WITH (FORCE)`,
+  );
+}
+
 /** Creates a migrated database with a random name on the server of DATABASE_URL. */
 export async function createTemporaryDatabase() {
   const databaseName = `cratelane_test_${randomBytes(6).toString('hex')}`;
   return {
     databaseUrl: await prepareDatabase(databaseName),
-    dropDatabase: () =>
-      executeOnServer(
-        sql`DROP DATABASE ${quoteIdentifier(databaseName)} WITH (FORCE)`,
-      ),
+    dropDatabase: () => dropDatabase(databaseName),
   };
 }

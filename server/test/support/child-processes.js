@@ -44,19 +44,26 @@ export function buildServerVariables(databaseUrl, overrides) {
   };
 }
 
-/** Starts the production entry point. It is stopped after `testContext`. */
-export async function startServerProcess(testContext, databaseUrl) {
-  const child = spawnScript(
-    'src/main.js',
-    [],
-    buildServerVariables(databaseUrl),
-  );
-  testContext.after(() => child.kill());
+/** Starts a script that logs its loopback URL, and resolves once it has. */
+export async function startListeningProcess(scriptPath, variables) {
+  const child = spawnScript(scriptPath, [], variables);
   for await (const line of createInterface(child.stdout)) {
-    const baseUrl = line.match(/http:\/\/127\.0\.0\.1:\d+/)?.[0];
+    const baseUrl = line.match(/https?:\/\/127\.0\.0\.1:\d+/)?.[0];
     if (baseUrl) {
+      // A full pipe would block the child's logger.
+      setImmediate(() => child.stdout.resume());
       return {child, baseUrl};
     }
   }
-  throw new Error(`The server did not start: ${await text(child.stderr)}`);
+  throw new Error(`${scriptPath} did not start: ${await text(child.stderr)}`);
+}
+
+/** Starts the production entry point. It is stopped after `testContext`. */
+export async function startServerProcess(testContext, databaseUrl, overrides) {
+  const serverProcess = await startListeningProcess(
+    'src/main.js',
+    buildServerVariables(databaseUrl, overrides),
+  );
+  testContext.after(() => serverProcess.child.kill());
+  return serverProcess;
 }
