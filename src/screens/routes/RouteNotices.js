@@ -1,0 +1,72 @@
+import truncate from 'lodash/truncate';
+import {observer} from 'mobx-react-lite';
+
+import {AlertBanner} from '../../components/AlertBanner/AlertBanner';
+import {PERMISSIONS} from '../../constants/permissions';
+import {strings} from '../../constants/strings';
+import {useSession} from '../../hooks/useSession';
+import {formatCalendarDate} from '../../utils/formatDates';
+
+const {changes: text, needsDriver, view} = strings.routes;
+
+// The notice stays above the scrolling content, so its height is bounded.
+const MAX_ORDER_LIST_LENGTH = 70;
+
+function describeOrders(orders) {
+  return truncate(text.buyerOrders(orders), {
+    length: MAX_ORDER_LIST_LENGTH,
+    omission: '…',
+  });
+}
+
+function describeChanges(changes, route) {
+  const {addedOrders, removedOrders} = changes;
+  return [
+    addedOrders.length > 0 && text.added(describeOrders(addedOrders)),
+    removedOrders.length > 0 && text.removed(describeOrders(removedOrders)),
+    changes.isReordered && text.reordered,
+    changes.hasNewDate && text.date(formatCalendarDate(route.date)),
+    changes.hasNewDriver && text.driver(route.driverName),
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+export const RouteNotices = observer(function RouteNotices({
+  route,
+  localRoute,
+  onChooseDriver,
+}) {
+  const session = useSession();
+  const canPlan = session.hasPermission(PERMISSIONS.routesPlan);
+  // A planner is the office, and is told only about a route that they drive.
+  const isNotified =
+    route.status !== 'completed' &&
+    (!canPlan || route.driverId === session.user.id);
+  const changes = isNotified && localRoute.findPlanChanges(route);
+
+  return (
+    <>
+      {route.needsDriver && (
+        <AlertBanner
+          tone="warning"
+          icon="account-alert-outline"
+          title={needsDriver}
+          message={view.needsDriverMessage}
+          actionLabel={canPlan && !session.isOffline && view.chooseDriver}
+          onAction={onChooseDriver}
+        />
+      )}
+      {changes && (
+        <AlertBanner
+          tone="warning"
+          icon="update"
+          title={text.title}
+          message={describeChanges(changes, route)}
+          actionLabel={text.acknowledge}
+          onAction={() => localRoute.acknowledgePlan(route)}
+        />
+      )}
+    </>
+  );
+});

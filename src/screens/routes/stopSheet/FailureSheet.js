@@ -1,0 +1,50 @@
+import {useState} from 'react';
+
+import {BottomSheet} from '../../../components/BottomSheet/BottomSheet';
+import {SequenceMarker} from '../../../components/SequenceMarker/SequenceMarker';
+import {UnsavedChangesDialog} from '../../../components/UnsavedChangesDialog/UnsavedChangesDialog';
+import {strings} from '../../../constants/strings';
+import {listRemainingStops} from '../../../models/routes/routeProgress';
+import {joinFacts} from '../joinFacts';
+import {useStopActions} from '../useStopActions';
+import {FailureForm} from './FailureForm';
+
+const {failure: text, orderNumbers, stop: stopText} = strings.routes;
+
+export function FailureSheet({store, route, stop, isVisible, onDismiss}) {
+  const {recordFailure} = useStopActions(store, onDismiss);
+  const [hasNote, setHasNote] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const hasOtherStops = listRemainingStops(route).some(
+    ({id}) => id !== stop.id,
+  );
+
+  function discardInput() {
+    setIsConfirmingDiscard(false);
+    onDismiss();
+  }
+
+  return (
+    <>
+      <BottomSheet
+        isVisible={isVisible}
+        onDismiss={hasNote ? () => setIsConfirmingDiscard(true) : onDismiss}
+        leading={<SequenceMarker number={stop.sequence} size={40} />}
+        title={stopText.failed}
+        subtitle={joinFacts(stop.buyer.name, orderNumbers(stop.orders))}>
+        <FailureForm
+          key={stop.buyerId}
+          submitLabel={hasOtherStops ? text.saveAndContinue : text.save}
+          isSaving={recordFailure.isRunning}
+          onSubmit={failure => recordFailure.runAction(stop, failure)}
+          onHasNoteChange={setHasNote}
+        />
+      </BottomSheet>
+      <UnsavedChangesDialog
+        isVisible={isConfirmingDiscard}
+        onDiscard={discardInput}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,123 @@
+import {observer} from 'mobx-react-lite';
+import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {ButtonRow} from '../../../components/ButtonRow/ButtonRow';
+import {ListCard} from '../../../components/ListCard/ListCard';
+import {SequenceMarker} from '../../../components/SequenceMarker/SequenceMarker';
+import {ThemedButton} from '../../../components/ThemedButton/ThemedButton';
+import {ThemedText} from '../../../components/ThemedText/ThemedText';
+import {TouchTarget} from '../../../components/TouchTarget/TouchTarget';
+import {strings} from '../../../constants/strings';
+import {spacing} from '../../../constants/theme';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {usePhoneCall} from '../../../hooks/usePhoneCall';
+import {useSession} from '../../../hooks/useSession';
+import {useStopActions} from '../useStopActions';
+import {useStopNavigation} from '../useStopNavigation';
+import {StopFacts, StopLine} from './StopFacts';
+
+const text = strings.routes.stop;
+const DOUBLE_TAP_INTERVAL_MS = 600;
+
+/**
+ * True just after `stopId` changes. The next stop takes the place of a delivered
+ * one, where the second tap of a double tap would deliver it too.
+ */
+function useIsStopNew(stopId) {
+  const [settledStopId, setSettledStopId] = useState(stopId);
+  useEffect(() => {
+    const timerId = setTimeout(
+      () => setSettledStopId(stopId),
+      DOUBLE_TAP_INTERVAL_MS,
+    );
+    return () => clearTimeout(timerId);
+  }, [stopId]);
+  return stopId !== settledStopId;
+}
+
+export const NextStopCard = observer(function NextStopCard({
+  store,
+  stop,
+  canDrive,
+  onPress,
+}) {
+  const {isOffline} = useSession();
+  const {formatDistance} = useFormatters();
+  const {deliver} = useStopActions(store);
+  const navigateToStop = useStopNavigation();
+  const callPhone = usePhoneCall();
+  const isStopNew = useIsStopNew(stop.id);
+  const {name, phone} = stop.buyer;
+
+  return (
+    <ListCard tone="primary">
+      <TouchTarget onPress={onPress} style={styles.summary}>
+        <SequenceMarker number={stop.sequence} size={40} />
+        <View style={styles.texts}>
+          <StopLine
+            variant="labelLarge"
+            color="onPrimaryContainer"
+            text={text.next}
+            trailing={
+              <ThemedText variant="labelLarge" color="onPrimaryContainer">
+                {formatDistance(stop.legDistanceM)}
+              </ThemedText>
+            }
+          />
+          <StopLine variant="headlineSmall" text={name} />
+          <StopFacts stop={stop} color="onSurfaceBody" />
+        </View>
+      </TouchTarget>
+      <ButtonRow style={styles.actions}>
+        <ThemedButton
+          isCompact
+          icon="navigation-variant"
+          label={text.navigate}
+          onPress={() => navigateToStop(stop)}
+          style={styles.button}
+        />
+        {phone && (
+          <ThemedButton
+            isCompact
+            variant="outlined"
+            icon="phone-outline"
+            label={text.call}
+            onPress={() => callPhone(phone)}
+            style={styles.button}
+          />
+        )}
+        {canDrive && (
+          <ThemedButton
+            isCompact
+            variant="outlined"
+            tone="success"
+            icon="check"
+            label={text.delivered}
+            isLoading={deliver.isRunning}
+            isDisabled={isOffline || isStopNew}
+            onPress={() => deliver.runAction(stop)}
+            style={styles.button}
+          />
+        )}
+      </ButtonRow>
+    </ListCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  texts: {flex: 1},
+  actions: {padding: spacing.md, paddingTop: 0},
+  button: {
+    minHeight: 52,
+    gap: spacing.xs,
+    paddingHorizontal: 6,
+    borderWidth: 0,
+  },
+});
