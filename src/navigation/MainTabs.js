@@ -4,11 +4,13 @@ import {observer} from 'mobx-react-lite';
 import {MainTabBar} from '../components/MainTabBar/MainTabBar';
 import {useSession} from '../hooks/useSession';
 import {NoAccessScreen} from '../screens/application/NoAccessScreen';
+import {useSetupChecklistOnLaunch} from '../screens/settings/useSetupChecklistOnLaunch';
 import {filterPermittedScreens, TAB_SCREENS} from './screenTable';
 
 const Tabs = createBottomTabNavigator();
 
 export const MainTabs = observer(function MainTabs() {
+  useSetupChecklistOnLaunch();
   const permittedTabs = filterPermittedScreens(TAB_SCREENS, useSession());
   if (permittedTabs.length === 0) {
     return <NoAccessScreen />;

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import pickBy from 'lodash/pickBy';
 
 /**
@@ -5,5 +6,5 @@ import pickBy from 'lodash/pickBy';
  * only these keeps another user's changes to the remaining fields.
  */
 export function pickChangedFields(values, initialValues = {}) {
-  return pickBy(values, (value, name) => value !== initialValues[name]);
+  return pickBy(values, (value, name) => !isEqual(value, initialValues[name]));
 }
