@@ -25,6 +25,8 @@ export const orders = {
     search: 'Search buyer or order number',
     sortOrder: 'Newest first',
     cachedArchive: 'Viewed on this phone',
+    rowDetails: (orderNumber, day, itemCount) =>
+      `#${orderNumber} · ${day} · ${formatItemCount(itemCount)}`,
     total: amount => `Total ${amount}`,
     emptyTitle: 'No orders in this group.',
     emptyMessages: {
