@@ -5,8 +5,8 @@ export const SCREENS = {
   mainTabs: 'MainTabs',
 
   orderGroups: 'OrderGroups',
-  orderView: 'OrderView', // orderId
-  orderEdit: 'OrderEdit', // orderId, sourceOrderId or buyer, all optional
+  orderView: 'OrderView', // orderId; priceChanges, optional
+  orderEdit: 'OrderEdit', // orderId, sourceOrderId, draft or buyer, all optional
 
   routeHistory: 'RouteHistory', // date, optional
   routeView: 'RouteView', // routeId

@@ -31,7 +31,7 @@ function getFieldErrors(error, fieldErrorsByCode) {
  * @param {string[]} [options.changedResources]
  * @param {Record<string, Record<string, string>>} [options.fieldErrorsByCode]
  * @param {Record<string, string>} [options.messagesByCode] For errors of no field.
- * @param {(record: object) => void} options.onSaved Runs once the screen may close.
+ * @param {(record: object, values: object) => void} options.onSaved Runs once the screen may close.
  */
 export function useRecordForm({
   schema,
@@ -81,7 +81,8 @@ export function useRecordForm({
   const {runAction, isRunning} = useWriteAction({
     sendRequest: saveRecord,
     changedResources,
-    onSuccess: record => setOutcome({complete: () => onSaved(record)}),
+    onSuccess: (record, values) =>
+      setOutcome({complete: () => onSaved(record, values)}),
     onError: showError,
   });
 
@@ -96,6 +97,7 @@ export function useRecordForm({
     isSaving: isRunning || outcome !== null,
     saveError,
     saveErrorMessage: saveError && describeError(saveError, messagesByCode),
+    clearSaveError: () => setSaveError(null),
     unsavedChangesDialog,
     /** Runs `leaveScreen` without asking about unsaved changes, as after a delete. */
     closeForm: leaveScreen => setOutcome({complete: leaveScreen}),
