@@ -65,6 +65,9 @@ export const orders = {
       `Stop ${sequence} on ${driverName}’s route, ${date}`,
     deliveredAt: time => `Delivered ${time}`,
     buyerDeleted: 'Deleted',
+    needsLocation:
+      'This buyer needs a location before the order can go on a route.',
+    attemptAuthor: (name, time) => `${name}, ${time}`,
     attempts: 'Earlier delivery attempts',
     failedAttempt: reason => `Couldn’t deliver: ${reason}`,
     lineSummary: (productCount, itemCount) =>
@@ -84,6 +87,7 @@ export const orders = {
     archiveTitle: orderNumber => `Archive order #${orderNumber}?`,
     archiveMessage:
       'It becomes read-only, and its delivery can no longer be undone.',
+    archived: orderNumber => `Order #${orderNumber} archived`,
     archiveConfirm: 'Archive order',
     delete: 'Delete order',
     deleteTitle: orderNumber => `Delete order #${orderNumber}?`,
