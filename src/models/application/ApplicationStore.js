@@ -1,3 +1,5 @@
+import noop from 'lodash/noop';
+import {when} from 'mobx';
 import {flow, getEnv, types} from 'mobx-state-tree';
 
 import {strings} from '../../constants/strings';
@@ -29,19 +31,11 @@ export const ApplicationStore = types
           onUnreachable: () => session.connection.probeServer(),
           onForbidden() {
             showToast({type: 'error', title: strings.common.errors.forbidden});
-            session.sync.synchronize();
+            session.refreshAccount().catch(noop);
           },
         }),
       );
       return session;
-    }
-
-    function* openSession(tokens) {
-      const session = createSession(tokens);
-      yield session.restoreFromCache();
-      self.session = session;
-      self.sessionEndCode = null;
-      session.start();
     }
 
     return {
@@ -55,7 +49,11 @@ export const ApplicationStore = types
           self.theme.restorePreference(),
         ]);
         if (tokens) {
-          yield* openSession(tokens);
+          const session = createSession(tokens);
+          // Without a readable cache, the server supplies the profile.
+          yield session.restoreFromCache().catch(noop);
+          self.session = session;
+          session.start();
         } else {
           yield services.deleteSessionData();
         }
@@ -67,9 +65,18 @@ export const ApplicationStore = types
         self.session?.stop();
       },
 
-      /** Rejects with the `ApiError` of a refused sign-in. */
+      /**
+       * Opens the session once its profile has loaded or failed to. Rejects with
+       * the `ApiError` of a refused sign-in.
+       */
       signIn: flow(function* (credentials) {
-        yield* openSession(yield services.issueTokens(credentials));
+        self.sessionEndCode = null;
+        const session = createSession(yield services.issueTokens(credentials));
+        session.start();
+        yield when(() => Boolean(session.user || session.sync.error));
+        if (session.isActive) {
+          self.session = session;
+        }
       }),
 
       endSession(session, code) {
@@ -83,9 +90,15 @@ export const ApplicationStore = types
       /** Unlike any other end of a session, this also deletes unsent captures. */
       signOut() {
         const {session} = self;
+        if (!session) {
+          return Promise.resolve();
+        }
         const deletion = self.endSession(session, null);
         getEnv(session).revokeSession();
-        return Promise.all([deletion, session.captures.deleteCaptures()]);
+        // With a temporary password, captures can be neither seen nor sent.
+        return session.user?.mustChangePassword
+          ? deletion
+          : Promise.all([deletion, session.captures.deleteCaptures()]);
       },
     };
   });

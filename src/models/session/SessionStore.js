@@ -3,6 +3,7 @@ import {reaction} from 'mobx';
 import {flow, getEnv, types} from 'mobx-state-tree';
 
 import {getCalendarDateInZone} from '../../utils/calendarDates';
+import {coalesceCalls} from '../../utils/coalesceCalls';
 import {CaptureQueueStore} from '../buyers/CaptureQueueStore';
 import {ConnectionStore} from './ConnectionStore';
 import {SyncStore} from './SyncStore';
@@ -90,7 +91,7 @@ export const SessionStore = types
         }
       },
 
-      reloadProfile: flow(function* () {
+      loadProfile: flow(function* () {
         const user = yield api.auth.getSignedInUser();
         const settings = user.mustChangePassword
           ? null
@@ -114,6 +115,21 @@ export const SessionStore = types
       replaceSettings(settings) {
         self.settings = settings;
         self.sync.synchronize();
+      },
+
+      /** Loads never overlap, so an older profile cannot replace a newer one. */
+      reloadProfile: coalesceCalls(() => self.loadProfile()),
+
+      /**
+       * Applies a change of the user's own account without waiting for a running
+       * sync, then syncs. Rejects when the profile cannot be loaded.
+       */
+      async refreshAccount() {
+        try {
+          await self.reloadProfile();
+        } finally {
+          self.sync.synchronize();
+        }
       },
 
       invalidateData() {

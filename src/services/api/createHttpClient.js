@@ -77,8 +77,9 @@ export function createHttpClient({
       pendingRotation ??= rotateTokens().finally(() => {
         pendingRotation = null;
       });
-      await pendingRotation;
     }
+    // Tokens newer than `sentTokens` may have expired too, and be in rotation.
+    await pendingRotation;
     return sendWithToken(config);
   }
 
