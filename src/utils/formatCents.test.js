@@ -26,6 +26,13 @@ test('keeps every digit up to the largest order total', () => {
 });
 
 test.each([
+  ['digit string', '9999899900001005'],
+  ['BigInt', BigInt('9999899900001005')],
+])('keeps every digit of a %s above 2^53', (description, cents) => {
+  expect(formatCents(cents, 'USD')).toBe('$99,998,999,000,010.05');
+});
+
+test.each([
   ['GBP', '£'],
   ['CAD', 'CA$'],
   ['CHF', 'CHF'],
