@@ -14,11 +14,12 @@ import {spacing} from '../../constants/theme';
 import {useRemoteRecord} from '../../hooks/useQuery';
 import {useSession} from '../../hooks/useSession';
 import {buyerQuery} from '../../models/buyers/buyerQueries';
+import {formatAddress} from '../../utils/formatAddress';
 import {BuyerActions} from './BuyerActions';
 import {ContactCard} from './ContactCard';
 import {DeleteBuyerAction} from './DeleteBuyerAction';
-import {formatAddress} from './formatAddress';
 import {LocationCard} from './LocationCard';
+import {RecentOrders} from './RecentOrders';
 
 const {detail} = strings.buyers;
 
@@ -64,6 +65,9 @@ export const BuyerViewScreen = observer(function BuyerViewScreen({
           <BuyerActions buyer={buyer} />
           <LocationCard buyer={buyer} />
           <ContactCard buyer={buyer} />
+          {session.hasPermission(PERMISSIONS.ordersView) && (
+            <RecentOrders buyerId={buyerId} isRefreshing={store.isRefreshing} />
+          )}
           {session.hasPermission(PERMISSIONS.buyersDelete) && (
             <DeleteBuyerAction buyer={buyer} />
           )}

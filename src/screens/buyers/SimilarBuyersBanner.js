@@ -6,7 +6,7 @@ import {ListCard} from '../../components/ListCard/ListCard';
 import {ListRow} from '../../components/ListRow/ListRow';
 import {SCREENS} from '../../constants/screenNames';
 import {strings} from '../../constants/strings';
-import {formatAddress} from './formatAddress';
+import {formatAddress} from '../../utils/formatAddress';
 
 const {similar} = strings.buyers;
 
