@@ -6,6 +6,7 @@ import {AlertBanner} from '../../components/AlertBanner/AlertBanner';
 import {FloatingActionButton} from '../../components/FloatingActionButton/FloatingActionButton';
 import {ScreenContainer} from '../../components/ScreenContainer/ScreenContainer';
 import {ScreenScrollView} from '../../components/ScreenScrollView/ScreenScrollView';
+import {ThemedRefreshControl} from '../../components/ThemedRefreshControl/ThemedRefreshControl';
 import {PERMISSIONS} from '../../constants/permissions';
 import {SCREENS} from '../../constants/screenNames';
 import {strings} from '../../constants/strings';
@@ -67,7 +68,9 @@ export const RouteHistoryScreen = observer(function RouteHistoryScreen({
 
   return (
     <ScreenContainer variant="tab" title={history.title}>
-      <ScreenScrollView store={store} contentContainerStyle={styles.content}>
+      <ScreenScrollView
+        refreshControl={<ThemedRefreshControl store={store} />}
+        contentContainerStyle={styles.content}>
         <WeekCalendar
           date={date}
           today={today}

@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import {EmptyListView} from '../../../components/EmptyListView/EmptyListView';
 import {ListSkeleton} from '../../../components/ListSkeleton/ListSkeleton';
 import {LoadFailureView} from '../../../components/LoadFailureView/LoadFailureView';
+import {RefreshFailureBanner} from '../../../components/RefreshFailureBanner/RefreshFailureBanner';
 import {SectionHeading} from '../../../components/SectionHeading/SectionHeading';
 import {PERMISSIONS} from '../../../constants/permissions';
 import {strings} from '../../../constants/strings';
@@ -19,7 +20,8 @@ const ROUTE_COLOR_COUNT = 5;
 
 const NoRoutesView = observer(function NoRoutesView({store}) {
   const session = useSession();
-  const isConfirmedEmpty = store.isCurrent && store.source === 'server';
+  const isConfirmedEmpty =
+    store.isCurrent && store.source === 'server' && !store.error;
   if (isConfirmedEmpty) {
     return (
       <EmptyListView
@@ -63,6 +65,7 @@ export const DayRouteList = observer(function DayRouteList({
 
   return (
     <>
+      <RefreshFailureBanner store={store} />
       <SectionHeading
         title={
           date === session.getToday()

@@ -1,0 +1,40 @@
+import {buildLoadingList} from './loadingList';
+
+const createOrder = (id, quantity, unit = 'bag') => ({
+  id,
+  lines: [{productId: 'rice', productCode: 'R-1', unit, quantity}],
+});
+
+const createRoute = orders => ({stops: [{loadingPosition: 1, orders}]});
+
+test('a late order leaves a loaded product partly loaded', () => {
+  const route = createRoute([createOrder('first', 2), createOrder('late', 3)]);
+
+  const {entries} = buildLoadingList(route, new Set(['first:rice']));
+
+  expect(entries[0].products).toMatchObject([
+    {quantity: 5, loadedQuantity: 2, isLoaded: 'mixed'},
+  ]);
+});
+
+test('the key of a removed order counts for nothing', () => {
+  const route = createRoute([createOrder('kept', 2)]);
+
+  const {vehicle} = buildLoadingList(route, new Set(['removed:rice']));
+
+  expect(vehicle).toMatchObject({loadedQuantity: 0, isLoaded: false});
+});
+
+test('quantities of one product in different units stay apart', () => {
+  const route = createRoute([
+    createOrder('a', 2),
+    createOrder('b', 3, 'pallet'),
+  ]);
+
+  const {vehicle} = buildLoadingList(route, new Set());
+
+  expect(vehicle.products).toMatchObject([
+    {unit: 'bag', quantity: 2},
+    {unit: 'pallet', quantity: 3},
+  ]);
+});
