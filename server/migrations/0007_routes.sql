@@ -49,3 +49,5 @@ CREATE TABLE route_stops (
   CHECK (num_nulls(failure_reason, failed_by, failed_at) IN (0, 3)),
   CHECK (failure_reason <> 'other' OR failure_note IS NOT NULL)
 );
+
+CREATE INDEX route_stops_failed_by ON route_stops (failed_by) WHERE failed_by IS NOT NULL;

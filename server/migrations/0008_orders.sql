@@ -40,6 +40,11 @@ CREATE INDEX orders_buyer_id ON orders (buyer_id, order_number) INCLUDE (status)
 CREATE INDEX orders_route_id ON orders (route_id) WHERE route_id IS NOT NULL;
 CREATE UNIQUE INDEX orders_idempotency_key ON orders (created_by, idempotency_key)
   WHERE idempotency_key IS NOT NULL;
+-- Without these, deleting a user reads every order once per foreign key.
+CREATE INDEX orders_created_by ON orders (created_by);
+CREATE INDEX orders_routed_by ON orders (routed_by) WHERE routed_by IS NOT NULL;
+CREATE INDEX orders_delivered_by ON orders (delivered_by) WHERE delivered_by IS NOT NULL;
+CREATE INDEX orders_archived_by ON orders (archived_by) WHERE archived_by IS NOT NULL;
 
 CREATE TABLE order_lines (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -18,6 +18,9 @@ import {jsonBodyPlugin} from './plugins/json-body.js';
 import {openApiPlugin} from './plugins/openapi.js';
 import {periodicCleanupPlugin} from './plugins/periodic-cleanup.js';
 
+// Closes the connection of a client that stalls while sending its request.
+const REQUEST_TIMEOUT_MS = 120_000;
+
 const PLUGINS = [
   errorMappingPlugin,
   httpPolicyPlugin,
@@ -57,6 +60,7 @@ export function createServer({
     trustProxy: config.TRUST_PROXY,
     logger: getLoggerOptions(config.LOG_LEVEL, logStream),
     frameworkErrors: sendError,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     exposeHeadRoutes: false,
     schemaController: {
       compilersFactory: {buildValidator: () => compileValidator},

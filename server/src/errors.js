@@ -20,6 +20,14 @@ export function createNotFoundError(resourceName, id) {
   return new ApiError(404, 'not_found', `No ${resourceName} has id ${id}`);
 }
 
+export function createInvalidAccessTokenError() {
+  return new ApiError(
+    401,
+    'invalid_access_token',
+    'The access token is missing, expired or revoked',
+  );
+}
+
 export function createAccountDisabledError() {
   return new ApiError(403, 'account_disabled', 'The account is disabled');
 }

@@ -9,11 +9,18 @@ import {checkDatabase} from './database/check-database.js';
 import {createDatabase} from './database/create-database.js';
 import {readTlsOptions} from './read-tls-options.js';
 
+// A database that stops answering must give 503 within the app's request timeout.
+// Every request starts outside a transaction; inside one, an import may take long.
+const DATABASE_TIMEOUTS = {
+  queryTimeoutMs: 10_000,
+  transactionQueryTimeoutMs: 120_000,
+};
+
 async function startServer() {
   const config = readServerConfig();
   const tlsOptions = await readTlsOptions(config);
   const mailer = createMailer(config);
-  const database = createDatabase(config.DATABASE_URL);
+  const database = createDatabase(config.DATABASE_URL, DATABASE_TIMEOUTS);
   await checkDatabase(database);
 
   const server = createServer({

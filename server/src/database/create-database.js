@@ -1,6 +1,15 @@
 import pg from 'pg';
+import {isDatabaseUnavailable, isDeadlock} from './database-errors.js';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+
+const SESSION_SETTINGS = `
+  -- Compiling takes longer than any of these queries does without it.
+  SET jit = off;
+  -- The default of 4 describes a spinning disk, and prefers reading whole tables.
+  SET random_page_cost = 1.1;
+  -- Frees the locks of a server process that lost its network in a transaction.
+  SET idle_in_transaction_session_timeout = '60s'`;
 
 // FIELD_LIMITS keeps every bigint below 2^53. A date stays a YYYY-MM-DD string,
 // because a Date would move it with the time zone of the process.
@@ -25,9 +34,18 @@ function toRecord(keys, row) {
  * Wraps a pool or a transaction's client. Statements are `sql` templates, and
  * rows are returned with camelCase keys.
  */
-function createExecutor(client) {
-  async function queryRows({text, values}) {
-    const result = await client.query({text, values, rowMode: 'array'});
+function createExecutor(client, timeoutMs) {
+  function runQuery({text, values}) {
+    return client.query({
+      text,
+      values,
+      rowMode: 'array',
+      query_timeout: timeoutMs,
+    });
+  }
+
+  async function queryRows(statement) {
+    const result = await runQuery(statement);
     const keys = result.fields.map(field => toCamelCase(field.name));
     return result.rows.map(row => toRecord(keys, row));
   }
@@ -36,8 +54,7 @@ function createExecutor(client) {
     queryRows,
     queryRow: async statement => (await queryRows(statement))[0],
     /** Resolves with the number of affected rows. */
-    execute: async ({text, values}) =>
-      (await client.query(text, values)).rowCount,
+    execute: async statement => (await runQuery(statement)).rowCount,
   };
 }
 
@@ -45,29 +62,71 @@ function createExecutor(client) {
 // Without a listener, the accompanying error event would end the process.
 function ignoreConnectionError() {}
 
-export function createDatabase(databaseUrl) {
+/** Resolves with whether the connection can be used again after `error`. */
+async function rollBack(client, error) {
+  // ROLLBACK would queue behind a query that timed out. Disconnecting also rolls back.
+  if (isDatabaseUnavailable(error)) {
+    return false;
+  }
+  return client.query('ROLLBACK').then(
+    () => true,
+    () => false,
+  );
+}
+
+/**
+ * @param {object} [timeouts] Without them, a query waits indefinitely.
+ * @param {number} timeouts.queryTimeoutMs For a statement outside a transaction,
+ *   and for BEGIN, COMMIT and ROLLBACK.
+ * @param {number} timeouts.transactionQueryTimeoutMs For a statement inside one.
+ */
+export function createDatabase(
+  databaseUrl,
+  {queryTimeoutMs, transactionQueryTimeoutMs} = {},
+) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
     types,
+    onConnect(client) {
+      client.on('error', ignoreConnectionError);
+      return client.query(SESSION_SETTINGS);
+    },
   });
   pool.on('error', ignoreConnectionError);
-  pool.on('connect', client => client.on('error', ignoreConnectionError));
 
-  /** Runs `operation(transaction)`; commits when it resolves, else rolls back. */
-  async function runTransaction(operation) {
+  async function attemptTransaction(operation) {
     const client = await pool.connect();
+    let isReusable = true;
     try {
       await client.query('BEGIN');
-      const result = await operation(createExecutor(client));
+      const result = await operation(
+        createExecutor(client, transactionQueryTimeoutMs),
+      );
       await client.query('COMMIT');
       return result;
     } catch (error) {
-      await client.query('ROLLBACK').catch(ignoreConnectionError);
+      isReusable = await rollBack(client, error);
       throw error;
     } finally {
-      client.release();
+      client.release(!isReusable);
     }
+  }
+
+  /**
+   * Runs `operation(transaction)`; commits when it resolves, else rolls back.
+   * After a deadlock it runs once more, so it must have no other side effect.
+   * Deleting a user can deadlock with that user's own write, because the
+   * foreign key checks lock their rows in the opposite order.
+   */
+  function runTransaction(operation) {
+    return attemptTransaction(operation).catch(error => {
+      if (!isDeadlock(error)) {
+        throw error;
+      }
+      return attemptTransaction(operation);
+    });
   }
 
   return {...createExecutor(pool), runTransaction, close: () => pool.end()};

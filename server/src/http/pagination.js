@@ -3,11 +3,14 @@ import {createValidationError} from '../errors.js';
 import {FIELD_LIMITS} from '../field-limits.js';
 import {Nullable, Text} from './schema-types.js';
 
+// A cursor holds a normalized name, in which one character can become 33 bytes.
+const MAX_CURSOR_LENGTH = 6000;
+
 /** The query parameters of a paged list, plus its own `filters`. */
 export function ListQuery(filters = {}) {
   return Type.Object({
     q: Type.Optional(Text(FIELD_LIMITS.searchLength)),
-    cursor: Type.Optional(Text(4000)),
+    cursor: Type.Optional(Text(MAX_CURSOR_LENGTH)),
     limit: Type.Optional(Type.Integer({minimum: 1, maximum: 200, default: 50})),
     ...filters,
   });

@@ -2,8 +2,13 @@ import fastifyPlugin from 'fastify-plugin';
 import {
   isDatabaseUnavailable,
   isDataException,
+  isRequestUserDeleted,
 } from '../database/database-errors.js';
-import {ApiError, createValidationError} from '../errors.js';
+import {
+  ApiError,
+  createInvalidAccessTokenError,
+  createValidationError,
+} from '../errors.js';
 import {describeInvalidFields} from '../http/validation.js';
 
 function toApiError(error, request) {
@@ -29,6 +34,9 @@ function toApiError(error, request) {
     return createValidationError({
       request: 'holds a value that is out of range',
     });
+  }
+  if (isRequestUserDeleted(error)) {
+    return createInvalidAccessTokenError();
   }
   if (isDatabaseUnavailable(error)) {
     return new ApiError(

@@ -1,4 +1,7 @@
-import {ApiError, createAccountDisabledError} from '../../errors.js';
+import {
+  createAccountDisabledError,
+  createInvalidAccessTokenError,
+} from '../../errors.js';
 import {applyEffectivePermissions} from '../users/user-records.js';
 import {findSessionUser} from './session-repository.js';
 
@@ -10,11 +13,7 @@ export async function authenticateSession(executor, sessionId) {
     throw createAccountDisabledError();
   }
   if (!user || user.isSessionRevoked) {
-    throw new ApiError(
-      401,
-      'invalid_access_token',
-      'The access token is missing, expired or revoked',
-    );
+    throw createInvalidAccessTokenError();
   }
   return applyEffectivePermissions(user);
 }

@@ -1,11 +1,11 @@
 import sql from 'sql-template-tag';
+import {isForeignKeyViolation} from '../../database/database-errors.js';
 import {
   buildAssignments,
   buildInsertValues,
   buildWordsCondition,
 } from '../../database/sql-fragments.js';
-
-const FOREIGN_KEY_VIOLATION = '23503';
+import {lockChangeFeed} from '../change-feeds/repository.js';
 
 /** The columns that may leave the server. The password hash is not one of them. */
 export const USER_COLUMNS = sql`
@@ -19,7 +19,7 @@ const OPEN_ROUTES = sql`(
     'date', routes.date,
     'stopCount', (SELECT count(*) FROM route_stops WHERE route_id = routes.id)
   ) ORDER BY routes.date, routes.created_at), '[]')
-  FROM routes WHERE driver_id = users.id AND status <> 'completed')`;
+  FROM routes WHERE driver_id = users.id AND status IN ('planned', 'in_progress'))`;
 
 const SORT_NAME = sql`normalize_search_text(display_name)`;
 const SEARCH_TEXT = sql`normalize_search_text(display_name || ' ' || username)`;
@@ -88,12 +88,16 @@ export function updateUser(executor, id, changes) {
  * The foreign keys decide, so no list of tables has to be kept up to date.
  */
 export async function deleteUnreferencedUser(transaction, id) {
+  // The delete clears created_by in both tables, and their writers lock the user
+  // after the feed. Locking in another order deadlocks with them.
+  await lockChangeFeed(transaction, 'buyers');
+  await lockChangeFeed(transaction, 'products');
   await transaction.execute(sql`SAVEPOINT delete_user`);
   try {
     await transaction.execute(sql`DELETE FROM users WHERE id = ${id}`);
     return true;
   } catch (error) {
-    if (error.code !== FOREIGN_KEY_VIOLATION) {
+    if (!isForeignKeyViolation(error)) {
       throw error;
     }
     await transaction.execute(sql`ROLLBACK TO SAVEPOINT delete_user`);
