@@ -14,6 +14,7 @@ CREATE TABLE delivery_attempts (
   failure_note text,
   attempted_by uuid NOT NULL REFERENCES users,
   attempted_at timestamptz NOT NULL,
+  returned_at timestamptz NOT NULL,
   UNIQUE (stop_id, order_number)
 );
 

@@ -162,14 +162,31 @@ test('a reopened route completes again without its returned orders', async () =>
   );
 });
 
-test('a partly delivered stop returns only its undelivered order', async () => {
+async function completePartlyDeliveredStop() {
   const route = await addRouteWithSharedStop(admin);
   await admin.post(`/orders/${route.stops[0].orderIds[0]}/deliver`);
+  return (await expectSuccess(completeRoute(admin, route))).stops[0];
+}
 
-  const {body} = await completeRoute(admin, route);
+test('a partly delivered stop returns only its undelivered order', async () => {
+  const stop = await completePartlyDeliveredStop();
 
   assert.deepEqual(
-    body.stops[0].orders.map(order => order.isReturned),
+    stop.orders.map(order => order.isReturned),
     [false, true],
   );
+});
+
+test('a partly delivered stop cannot be delivered once the rest is returned', async () => {
+  const stop = await completePartlyDeliveredStop();
+
+  assertError(await deliverStop(admin, stop), 409, 'route_changed');
+});
+
+test('repeating the delivery of a reopened stop with a returned order changes nothing', async () => {
+  const stop = await completePartlyDeliveredStop();
+  await admin.post(`/orders/${stop.orderIds[0]}/undo-delivery`);
+  const route = await expectSuccess(deliverStop(admin, stop));
+
+  assert.deepEqual(await expectSuccess(deliverStop(admin, stop)), route);
 });

@@ -72,16 +72,24 @@ export class RoutingModel {
 
   completeRoute({route}) {
     const returnedOrders = this.#getOrders(route).filter(isRouted);
-    returnedOrders.forEach(order => route.returnedBuyerIds.add(order.buyerId));
+    for (const {buyerId} of returnedOrders) {
+      route.returnedBuyerIds.add(buyerId);
+      for (const order of this.#getStopOrders(route, buyerId)) {
+        order.isDeliveredAfterReturn = false;
+      }
+    }
     moveOrders(returnedOrders, 'unrouted', null);
     route.isStarted = true;
     return true;
   }
 
   deliverStop({route, buyerId}) {
-    const routedOrders = this.#getStopOrders(route, buyerId).filter(isRouted);
-    routedOrders.forEach(order => this.deliverOrder({order}));
-    return routedOrders.length > 0 || !route.returnedBuyerIds.has(buyerId);
+    const orders = this.#getStopOrders(route, buyerId);
+    orders.forEach(order => this.deliverOrder({order}));
+    return (
+      !route.returnedBuyerIds.has(buyerId) ||
+      orders.some(order => order.isDeliveredAfterReturn)
+    );
   }
 
   failStop({route, buyerId}) {
@@ -113,6 +121,7 @@ export class RoutingModel {
     const {route, buyerId} = order;
     if (isRouted(order)) {
       order.status = 'delivered';
+      order.isDeliveredAfterReturn = route.returnedBuyerIds.has(buyerId);
       route.isStarted = true;
       if (!this.#getStopOrders(route, buyerId).some(isRouted)) {
         route.failedBuyerIds.delete(buyerId);

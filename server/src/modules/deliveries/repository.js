@@ -43,11 +43,20 @@ export function clearStopFailure(transaction, stopId) {
 export function insertDeliveryAttempts(transaction, routeId, {userId, time}) {
   return transaction.execute(sql`
     INSERT INTO delivery_attempts (stop_id, order_id, order_number, order_notes, item_count,
-      lines, failure_reason, failure_note, attempted_by, attempted_at)
+      lines, failure_reason, failure_note, attempted_by, attempted_at, returned_at)
     SELECT route_stops.id, orders.id, order_number, notes, item_count, ${ORDER_LINES_JSON},
-      failure_reason, failure_note, coalesce(failed_by, ${userId}), coalesce(failed_at, ${time})
+      failure_reason, failure_note, coalesce(failed_by, ${userId}), coalesce(failed_at, ${time}), ${time}
     FROM orders JOIN route_stops USING (route_id, buyer_id)
     WHERE route_id = ${routeId} AND status = 'routed'`);
+}
+
+/** Whether an order of the stop was delivered after its last order was returned. */
+export async function hasDeliveryAfterReturn(executor, {id, routeId, buyerId}) {
+  const {exists} = await executor.queryRow(sql`
+    SELECT EXISTS (
+      SELECT FROM orders WHERE route_id = ${routeId} AND buyer_id = ${buyerId}
+        AND delivered_at > (SELECT max(returned_at) FROM delivery_attempts WHERE stop_id = ${id}))`);
+  return exists;
 }
 
 /** Stores the estimate and the buyers' details, unless an earlier completion did. */

@@ -7,7 +7,11 @@ import {
   deliverOrders,
   undoDeliveries,
 } from './change-delivery.js';
-import {clearStopFailure, saveStopFailure} from './repository.js';
+import {
+  clearStopFailure,
+  hasDeliveryAfterReturn,
+  saveStopFailure,
+} from './repository.js';
 import {runDriverAction} from './run-driver-action.js';
 
 function createRouteChangedError(message) {
@@ -41,10 +45,22 @@ function runStopAction(server, user, input, action) {
   );
 }
 
+/**
+ * A stop with a returned order never has the outcome delivered. Its other orders
+ * were delivered by this action only if that happened after the return.
+ */
+async function isDeliveryRepeated({transaction, stop}) {
+  return (
+    stop.outcome === 'delivered' ||
+    (!stop.orders.some(isAwaitingDelivery) &&
+      (await hasDeliveryAfterReturn(transaction, stop)))
+  );
+}
+
 export function deliverStop(server, user, input) {
   return runStopAction(server, user, input, async context => {
     const {stop} = context;
-    if (stop.outcome !== 'delivered') {
+    if (!(await isDeliveryRepeated(context))) {
       checkStopOpen(stop);
       await deliverOrders(context, stop.orders);
     }
