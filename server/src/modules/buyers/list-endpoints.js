@@ -1,5 +1,5 @@
 import {Type} from 'typebox';
-import {ListQuery, Page} from '../../http/pagination.js';
+import {ItemList, ListQuery, Page} from '../../http/pagination.js';
 import {ChangeFeedPage, ChangeFeedQuery} from '../change-feeds/schemas.js';
 import {countBuyers, listBuyerChanges} from './repository.js';
 import {
@@ -48,9 +48,7 @@ export async function buyerListEndpoints(server) {
       operationId: 'listSimilarBuyers',
       summary: 'Lists buyers with this phone, or a similar name in this city',
       querystring: SimilarBuyersQuery,
-      response: {
-        200: Type.Object({items: Type.Array(Type.Ref(SimilarBuyer.$id))}),
-      },
+      response: {200: ItemList(SimilarBuyer)},
     },
     handler: async request => ({
       items: await listSimilarBuyers(server.database, request.query),

@@ -1,8 +1,8 @@
 import {Type} from 'typebox';
 import {Page} from '../../http/pagination.js';
 import {listOrders} from './list-repository.js';
-import {listOpenOrders, summarizeOpenOrders} from './repository.js';
-import {Order, OrderListItem, OrderListQuery, OrderSummary} from './schemas.js';
+import {summarizeOpenOrders} from './repository.js';
+import {OrderListItem, OrderListQuery, OrderSummary} from './schemas.js';
 
 export async function orderListEndpoints(server) {
   server.addSchema(OrderListItem);
@@ -18,16 +18,6 @@ export async function orderListEndpoints(server) {
       response: {200: Page(Type.Ref(OrderListItem.$id))},
     },
     handler: request => listOrders(server.database, request.query),
-  });
-
-  server.get('/orders/open', {
-    config: {access: ['orders.view']},
-    schema: {
-      operationId: 'listOpenOrders',
-      summary: 'Returns every order that is not archived, with its lines',
-      response: {200: Type.Object({items: Type.Array(Type.Ref(Order.$id))})},
-    },
-    handler: async () => ({items: await listOpenOrders(server.database)}),
   });
 
   server.get('/orders/summary', {

@@ -46,17 +46,12 @@ export const LIST_ITEM_COLUMNS = sql`
   archived_at, ${buildUserName(sql`orders.archived_by`)} AS archived_by_name`;
 
 // One statement, so that an order's total and its lines come from one snapshot.
-const SELECT_ORDERS = sql`
-  SELECT ${LIST_ITEM_COLUMNS}, ${LINES} AS lines, ${DELIVERY_ATTEMPTS} AS delivery_attempts
-  FROM orders`;
+export const ORDER_COLUMNS = sql`
+  ${LIST_ITEM_COLUMNS}, ${LINES} AS lines, ${DELIVERY_ATTEMPTS} AS delivery_attempts`;
 
 export function findOrder(executor, id) {
-  return executor.queryRow(sql`${SELECT_ORDERS} WHERE id = ${id}`);
-}
-
-export function listOpenOrders(executor) {
-  return executor.queryRows(
-    sql`${SELECT_ORDERS} WHERE status <> 'archived' ORDER BY order_number DESC`,
+  return executor.queryRow(
+    sql`SELECT ${ORDER_COLUMNS} FROM orders WHERE id = ${id}`,
   );
 }
 

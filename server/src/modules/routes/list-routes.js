@@ -40,7 +40,7 @@ export async function listRoutes(server, user, {includeStops, ...query}) {
   const rows = await findRouteRowsByDate(server.database, {
     ...(await resolveDateFilter(server, query)),
     userId: user.id,
-    includeLines: includeStops,
+    includeStops,
   });
   const routes = rows.map(buildRoute);
   return includeStops ? routes : routes.map(({stops, ...summary}) => summary);
