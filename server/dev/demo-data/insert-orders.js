@@ -1,5 +1,6 @@
 import {saveNewOrder} from '../../src/modules/orders/save-new-order.js';
 import {RandomGenerator} from '../../src/optimizer/random-generator.js';
+import {pickItem} from '../pick-item.js';
 import {ORDER_NOTES} from './demo-schedule.js';
 
 const ORDER_INTERVAL_MIN = 11;
@@ -8,10 +9,6 @@ const MIN_LINE_COUNT = 3;
 const MAX_LINE_COUNT = 6;
 const QUANTITIES = [1, 2, 2, 3, 4, 4, 5, 6, 8, 10, 12];
 const NOTE_PROBABILITY = 0.25;
-
-function pickItem(random, items) {
-  return items[random.nextInteger(items.length)];
-}
 
 /** A buyer always orders from the same few products, as a real shop does. */
 function getAssortment({buyers, products}, buyer) {
