@@ -30,6 +30,8 @@ const styles = StyleSheet.create({
   segment: {borderLeftWidth: 1, borderRightWidth: 1, overflow: 'hidden'},
   first: {
     borderTopWidth: 1,
+    // Cancels the border's height: rows one point apart leave gaps in FlashList.
+    marginBottom: -1,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },

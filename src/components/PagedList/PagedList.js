@@ -11,6 +11,7 @@ import {ListSkeleton} from '../ListSkeleton/ListSkeleton';
 import {LoadFailureView} from '../LoadFailureView/LoadFailureView';
 import {RefreshFailureBanner} from '../RefreshFailureBanner/RefreshFailureBanner';
 import {ThemedRefreshControl} from '../ThemedRefreshControl/ThemedRefreshControl';
+import {ListCell} from './ListCell';
 
 const {loading} = strings.common;
 
@@ -68,6 +69,7 @@ export const PagedList = observer(function PagedList({
   return (
     <FlashList
       data={rows}
+      CellRendererComponent={ListCell}
       keyExtractor={row => row.id}
       renderItem={({item, index}) =>
         renderRow(item, {
