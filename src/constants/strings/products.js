@@ -10,12 +10,12 @@ export const products = {
     priceColumn: 'Price per unit',
     add: 'Add product',
     emptyTitle: 'No products yet',
-    emptyMessage: 'Add what you sell, with its ID, unit and price.',
+    emptyMessage: 'Add what you sell, so your team can put it on orders.',
     emptyReadOnlyMessage: 'Products show here once your team adds them.',
     noActiveTitle: 'No active products',
     noActiveMessage: 'Every product is under Inactive, so none can be ordered.',
     noInactiveTitle: 'No inactive products',
-    noInactiveMessage: 'Every product can be added to an order.',
+    noInactiveMessage: 'Every product can be ordered.',
   },
 
   form: {
@@ -30,8 +30,7 @@ export const products = {
     pricePlaceholder: '0.00',
     productCodeRequired: 'Enter the product’s ID',
     productCodeInUse: 'ID already in use',
-    productCodeInUseHint:
-      'Enter an ID that no other product has, active or inactive.',
+    productCodeInUseHint: 'Another product has it, active or inactive.',
     nameRequired: 'Enter the product’s name',
     unitRequired: 'Enter the unit',
     priceNote: 'Existing orders keep their old price.',
@@ -59,7 +58,7 @@ export const products = {
     deactivated: {
       title: name => `Deactivate ${name}?`,
       message:
-        'It’s on existing orders, so it’s deactivated instead of deleted. Those orders keep it, and new ones can’t add it.',
+        'It’s on existing orders, so it’s deactivated instead of deleted. You can reactivate it later.',
       confirm: 'Deactivate',
       toast: {
         title: 'Product deactivated',
@@ -70,7 +69,7 @@ export const products = {
 
   inactive: {
     title: 'Inactive',
-    message: 'It can’t be added to orders.',
+    message: 'It can’t be ordered.',
     reactivate: 'Reactivate',
     reactivateLabel: name => `Reactivate ${name}`,
     reactivated: 'Product reactivated',

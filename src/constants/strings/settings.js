@@ -55,7 +55,7 @@ export const settings = {
     currencySearch: 'Search name or code',
     timeZone: 'Time zone',
     timeZoneSearch: 'Search city or country',
-    timeZoneHint: 'Decides which day’s routes are today’s.',
+    timeZoneHint: 'Sets when a new delivery day begins.',
     proposedTimeZoneHint: 'Suggested from this phone. Save to use it.',
     universalTime: 'Coordinated Universal Time',
     estimates: 'Route estimates',
@@ -113,10 +113,9 @@ export const settings = {
 
   privacy: {
     title: 'Privacy',
-    linkSupport: 'What’s kept, and where',
     summaryTitle: 'Your data stays with your organization',
     summaryMessage:
-      'Cratelane sends it only to your organization’s own server, encrypted. There are no ads and no tracking.',
+      'Apart from maps, Cratelane talks only to your organization’s own server, and that connection is encrypted. It has no ads or tracking.',
     server: {
       title: 'On the server',
       account: {

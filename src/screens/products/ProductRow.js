@@ -55,6 +55,13 @@ export const ProductRow = observer(function ProductRow({
   const canOpen = (canEdit || canDelete) && !session.isOffline && !isStatic;
   const canReactivate = canEdit && !product.active;
   const details = [product.productCode, product.unit];
+  const priceText = (
+    <ThemedText
+      variant="titleNumeric"
+      color={product.active ? 'primary' : 'onSurfaceVariant'}>
+      {price}
+    </ThemedText>
+  );
 
   function openProduct() {
     navigation.navigate(SCREENS.productEdit, {productId: product.id});
@@ -75,19 +82,12 @@ export const ProductRow = observer(function ProductRow({
         }
         title={product.name}
         titleLines={isStatic ? 0 : 2}
-        support={(canReactivate ? [...details, price] : details).join(' · ')}
-        trailing={
-          !canReactivate && (
-            <ThemedText
-              variant="titleNumeric"
-              color={product.active ? 'primary' : 'onSurfaceVariant'}>
-              {price}
-            </ThemedText>
-          )
-        }
+        support={details.join(' · ')}
+        trailing={!canReactivate && priceText}
         onPress={canOpen ? openProduct : undefined}
-        style={styles.row}
-      />
+        style={styles.row}>
+        {canReactivate && priceText}
+      </ListRow>
       {/* The key keeps a recycled row from inheriting another product's request. */}
       {canReactivate && <ReactivateButton key={product.id} product={product} />}
       {!isFirst && <RowDivider inset={TEXT_INSET} />}

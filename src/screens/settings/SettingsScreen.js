@@ -2,11 +2,11 @@ import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
 
 import {version} from '../../../package.json';
-import {ListCard} from '../../components/ListCard/ListCard';
 import {Logo} from '../../components/Logo/Logo';
 import {ScreenContainer} from '../../components/ScreenContainer/ScreenContainer';
 import {ScreenScrollView} from '../../components/ScreenScrollView/ScreenScrollView';
 import {SectionHeading} from '../../components/SectionHeading/SectionHeading';
+import {ThemedButton} from '../../components/ThemedButton/ThemedButton';
 import {ThemedText} from '../../components/ThemedText/ThemedText';
 import {SCREENS} from '../../constants/screenNames';
 import {strings} from '../../constants/strings';
@@ -14,14 +14,13 @@ import {spacing} from '../../constants/theme';
 import {useSession} from '../../hooks/useSession';
 import {AccountCard} from './AccountCard';
 import {AdministrationCard} from './AdministrationCard';
-import {SettingsLinkRow} from './SettingsLinkRow';
 import {SetupChecklistLink} from './SetupChecklistLink';
 import {SignOutButton} from './SignOutButton';
 import {ThemeCard} from './ThemeCard';
 
 const text = strings.settings;
 
-export const SettingsScreen = observer(function SettingsScreen() {
+export const SettingsScreen = observer(function SettingsScreen({navigation}) {
   const {isAdmin} = useSession();
   return (
     <ScreenContainer title={strings.common.settings}>
@@ -38,21 +37,19 @@ export const SettingsScreen = observer(function SettingsScreen() {
             </>
           )}
         </View>
-        <ListCard style={styles.card}>
-          <SettingsLinkRow
-            screenName={SCREENS.privacyNote}
-            icon="shield-check-outline"
-            tone="neutral"
-            title={text.privacy.title}
-            support={text.privacy.linkSupport}
-          />
-        </ListCard>
-        <SignOutButton />
-        <View style={styles.version}>
-          <Logo size={20} />
-          <ThemedText color="onSurfaceVariant">
-            {text.version(version)}
-          </ThemedText>
+        <View>
+          <SignOutButton />
+          <View style={styles.footer}>
+            <Logo size={20} />
+            <ThemedText color="onSurfaceVariant">
+              {text.version(version)}
+            </ThemedText>
+            <ThemedButton
+              variant="text"
+              label={text.privacy.title}
+              onPress={() => navigation.navigate(SCREENS.privacyNote)}
+            />
+          </View>
         </View>
       </ScreenScrollView>
     </ScreenContainer>
@@ -60,11 +57,11 @@ export const SettingsScreen = observer(function SettingsScreen() {
 });
 
 const styles = StyleSheet.create({
-  card: {overflow: 'hidden'},
-  version: {
+  footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
   },
 });
