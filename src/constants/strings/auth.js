@@ -17,7 +17,7 @@ export const auth = {
     passwordRequired: 'Enter your password',
     submit: 'Sign in',
     help: 'Forgot it? Ask your administrator',
-    sessionEnded: 'You were signed out. Sign in again to continue.',
+    sessionEnded: 'You were signed out. Sign in again.',
   },
 
   errors: {
@@ -46,7 +46,7 @@ export const auth = {
   choosePassword: {
     title: 'Choose a password',
     message: name =>
-      `Welcome, ${name}. Replace your temporary password with one that only you know.`,
+      `Welcome, ${name}.\nReplace your temporary password with one that only you know.`,
     submit: 'Save and continue',
     matchesTemporary: 'Choose one that isn’t your temporary password',
     alreadySaved:
@@ -58,7 +58,7 @@ export const auth = {
     current: 'Current password',
     currentRequired: 'Enter your current password',
     currentIncorrect: 'That isn’t your current password',
-    note: 'You stay signed in on this phone and are signed out on any other.',
+    note: 'This signs you out on every other phone.',
     submit: 'Save password',
     saved: 'Password changed',
   },

@@ -16,7 +16,7 @@ export const users = {
     signedInToday: time => `Signed in today, ${time}`,
     signedInYesterday: 'Signed in yesterday',
     signedInOn: day => `Signed in ${day}`,
-    neverSignedIn: 'Has not signed in yet',
+    neverSignedIn: 'Not signed in yet',
     temporaryPassword: 'Temporary password',
     disabled: 'Disabled',
     custom: 'Custom',
@@ -104,6 +104,8 @@ export const users = {
   resetPassword: {
     action: 'Reset password',
     title: 'Reset this password?',
+    unsavedEmail:
+      'The email you typed isn’t saved yet. Save first to send the password there.',
     message: (name, email) =>
       `${name} is signed out everywhere and gets a temporary password${email ? ` at ${email}` : ', which you pass on'}.`,
   },

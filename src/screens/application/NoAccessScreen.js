@@ -1,24 +1,19 @@
-import {useState} from 'react';
-
 import {EmptyListView} from '../../components/EmptyListView/EmptyListView';
 import {ScreenContainer} from '../../components/ScreenContainer/ScreenContainer';
 import {ScreenScrollView} from '../../components/ScreenScrollView/ScreenScrollView';
 import {ThemedButton} from '../../components/ThemedButton/ThemedButton';
 import {strings} from '../../constants/strings';
 import {useSession} from '../../hooks/useSession';
+import {useWriteAction} from '../../hooks/useWriteAction';
 
 const {appName, noAccess} = strings.common;
 
 /** Replaces the tabs for a user who holds no view permission. */
 export function NoAccessScreen() {
-  const {sync} = useSession();
-  const [isChecking, setIsChecking] = useState(false);
-
-  async function checkPermissions() {
-    setIsChecking(true);
-    await sync.synchronize();
-    setIsChecking(false);
-  }
+  const session = useSession();
+  const {runAction, isRunning} = useWriteAction({
+    sendRequest: () => session.refreshAccount(),
+  });
 
   return (
     <ScreenContainer variant="tab" title={appName}>
@@ -32,8 +27,8 @@ export function NoAccessScreen() {
               variant="tonal"
               icon="refresh"
               label={noAccess.action}
-              isLoading={isChecking}
-              onPress={checkPermissions}
+              isLoading={isRunning}
+              onPress={() => runAction()}
             />
           }
         />

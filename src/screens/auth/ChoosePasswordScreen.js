@@ -1,6 +1,6 @@
 import noop from 'lodash/noop';
 import {observer} from 'mobx-react-lite';
-import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import * as z from 'zod';
 
 import {ActionFooter} from '../../components/ActionFooter/ActionFooter';
@@ -17,6 +17,7 @@ import {useAppTheme} from '../../hooks/useAppTheme';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {useSession} from '../../hooks/useSession';
 import {describeAuthError} from './describeAuthError';
+import {KeyboardAwareFrame} from './KeyboardAwareFrame';
 import {NewPasswordFields} from './NewPasswordFields';
 import {createNewPasswordSchema, NEW_PASSWORD_ERRORS} from './passwordRules';
 
@@ -50,49 +51,52 @@ export const ChoosePasswordScreen = observer(function ChoosePasswordScreen() {
   });
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.screen, {backgroundColor: colors.background}]}>
-      <TopAppBar
-        action={
-          <ThemedButton
-            variant="text"
-            label={strings.common.signOut}
-            onPress={() => application.signOut()}
+    <KeyboardAwareFrame backgroundColor={colors.background}>
+      {isCollapsed => (
+        <>
+          <TopAppBar
+            action={
+              <ThemedButton
+                variant="text"
+                label={strings.common.signOut}
+                onPress={() => application.signOut()}
+              />
+            }
           />
-        }
-      />
-      <ScreenScrollView contentContainerStyle={styles.content}>
-        <View style={styles.introduction}>
-          <CenteredMessage
-            graphic={<IconTile icon="lock-outline" size={72} />}
-            title={text.title}
-            titleVariant="displayMedium"
-            message={text.message(displayName)}
-          />
-        </View>
-        <NewPasswordFields
-          form={form}
-          username={username}
-          onSubmit={submitForm}
-        />
-      </ScreenScrollView>
-      <ActionFooter>
-        {saveError && (
-          <AlertBanner tone="error" title={describeAuthError(saveError)} />
-        )}
-        <ThemedButton
-          label={text.submit}
-          isLoading={isSaving}
-          onPress={() => submitForm()}
-        />
-      </ActionFooter>
-    </KeyboardAvoidingView>
+          <ScreenScrollView contentContainerStyle={styles.content}>
+            <View style={!isCollapsed && styles.introduction}>
+              <CenteredMessage
+                graphic={
+                  !isCollapsed && <IconTile icon="lock-outline" size={72} />
+                }
+                title={text.title}
+                titleVariant="displayMedium"
+                message={!isCollapsed && text.message(displayName)}
+              />
+            </View>
+            <NewPasswordFields
+              form={form}
+              username={username}
+              onSubmit={submitForm}
+            />
+          </ScreenScrollView>
+          <ActionFooter>
+            {saveError && (
+              <AlertBanner tone="error" title={describeAuthError(saveError)} />
+            )}
+            <ThemedButton
+              label={text.submit}
+              isLoading={isSaving}
+              onPress={() => submitForm()}
+            />
+          </ActionFooter>
+        </>
+      )}
+    </KeyboardAwareFrame>
   );
 });
 
 const styles = StyleSheet.create({
-  screen: {flex: 1},
   content: {gap: spacing.lg, paddingBottom: spacing.lg},
   introduction: {padding: spacing.lg},
 });

@@ -24,7 +24,7 @@ function PasswordRule({label, isMet, detail}) {
       aria-label={text.ruleState(label, isMet)}
       style={styles.rule}>
       <ThemedIcon
-        name={isMet ? 'check-circle' : 'circle-outline'}
+        name={isMet ? 'check-circle' : 'circle-small'}
         size={20}
         color={isMet ? 'success' : 'outline'}
       />

@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {observer} from 'mobx-react-lite';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import * as z from 'zod';
@@ -29,7 +29,8 @@ export const SignInForm = observer(function SignInForm({onRefused}) {
     defaultValues: {username: '', password: ''},
   });
   const [signInError, setSignInError] = useState(null);
-  const {isSubmitting} = form.formState;
+  // The return key stays active while the button shows progress.
+  const isSigningInRef = useRef(false);
   const {sessionEndCode} = application;
   const error = signInError ?? (sessionEndCode && {code: sessionEndCode});
 
@@ -43,10 +44,11 @@ export const SignInForm = observer(function SignInForm({onRefused}) {
     }
   }
 
-  function submitForm() {
-    // The return key stays active while the button shows progress.
-    if (!isSubmitting) {
-      form.handleSubmit(signIn)();
+  async function submitForm() {
+    if (!isSigningInRef.current) {
+      isSigningInRef.current = true;
+      await form.handleSubmit(signIn)();
+      isSigningInRef.current = false;
     }
   }
 
@@ -81,7 +83,7 @@ export const SignInForm = observer(function SignInForm({onRefused}) {
       )}
       <ThemedButton
         label={text.submit}
-        isLoading={isSubmitting}
+        isLoading={form.formState.isSubmitting}
         onPress={submitForm}
         style={!error && styles.separatedButton}
       />

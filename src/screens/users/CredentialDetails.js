@@ -13,7 +13,11 @@ function PasswordPanel({password, expiry}) {
   const {colors} = useAppTheme();
   return (
     <View style={[styles.panel, {backgroundColor: colors.surfaceVariant}]}>
-      <ThemedText selectable variant="displayMedium" align="center">
+      <ThemedText
+        selectable
+        variant="displayMedium"
+        align="center"
+        style={styles.password}>
         {password}
       </ThemedText>
       <IconLabel icon="clock-outline" label={expiry} />
@@ -70,5 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.card,
   },
+  // About two words to a line.
+  password: {maxWidth: 290},
   expiry: {alignSelf: 'center'},
 });

@@ -80,7 +80,11 @@ export const ExistingUserForm = observer(function ExistingUserForm({user}) {
       <UserFields form={form}>
         {user.active && (
           <>
-            <PasswordAction user={user} isSelf={isSelf} />
+            <PasswordAction
+              user={user}
+              isSelf={isSelf}
+              hasUnsavedEmail={Boolean(form.formState.dirtyFields.email)}
+            />
             <RevokeSessionsAction user={user} isSelf={isSelf} />
           </>
         )}

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 
+import {AlertBanner} from '../../components/AlertBanner/AlertBanner';
 import {ConfirmationDialog} from '../../components/ConfirmationDialog/ConfirmationDialog';
 import {SCREENS} from '../../constants/screenNames';
 import {strings} from '../../constants/strings';
@@ -10,7 +11,7 @@ import {useConfirmedAction} from './useConfirmedAction';
 
 const text = strings.users.resetPassword;
 
-function ResetPasswordAction({user}) {
+function ResetPasswordAction({user, hasUnsavedEmail}) {
   const [recipient, setRecipient] = useState(null);
   const {openDialog, dialogProps} = useConfirmedAction({
     sendRequest: api => api.users.resetPassword(user.id),
@@ -29,8 +30,11 @@ function ResetPasswordAction({user}) {
         title={text.title}
         message={text.message(user.displayName, user.email)}
         confirmLabel={text.action}
-        {...dialogProps}
-      />
+        {...dialogProps}>
+        {hasUnsavedEmail && (
+          <AlertBanner tone="warning" message={text.unsavedEmail} />
+        )}
+      </ConfirmationDialog>
       <CredentialSheet
         recipient={recipient}
         onDone={() => setRecipient(null)}
@@ -43,7 +47,7 @@ function ResetPasswordAction({user}) {
  * Admins change their own password instead of resetting it: a reset would end
  * their session, and close the sheet that holds the only copy of the new one.
  */
-export function PasswordAction({user, isSelf}) {
+export function PasswordAction({user, isSelf, hasUnsavedEmail}) {
   const navigation = useNavigation();
   return isSelf ? (
     <AccountActionRow
@@ -52,6 +56,6 @@ export function PasswordAction({user, isSelf}) {
       onPress={() => navigation.navigate(SCREENS.changePassword)}
     />
   ) : (
-    <ResetPasswordAction user={user} />
+    <ResetPasswordAction user={user} hasUnsavedEmail={hasUnsavedEmail} />
   );
 }

@@ -29,16 +29,22 @@ export function createHttpClient({
   let pendingRotation = null;
   let isClosed = false;
 
-  async function sendAbortable(config) {
-    if (isClosed || config.signal?.aborted) {
+  function throwIfAborted(signal) {
+    if (isClosed || signal?.aborted) {
       throw new ApiError({code: 'aborted'});
     }
+  }
+
+  async function sendAbortable(config) {
+    throwIfAborted(config.signal);
     const controller = new AbortController();
     const request = {method: config.method, abort: () => controller.abort()};
     pendingRequests.add(request);
     config.signal?.addEventListener('abort', request.abort);
     try {
-      return await sendRequest({...config, signal: controller.signal});
+      const body = await sendRequest({...config, signal: controller.signal});
+      throwIfAborted(controller.signal);
+      return body;
     } finally {
       pendingRequests.delete(request);
       config.signal?.removeEventListener('abort', request.abort);
