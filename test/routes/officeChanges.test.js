@@ -36,6 +36,20 @@ test('a driver who has not seen a late order cannot deliver it, and is shown it'
   ]);
 });
 
+test('an open stop sheet names an order that the office adds', async () => {
+  const {driver, route, orders} = await addDriverRoute(['Alder']);
+  const phone = await launchOnRoute(driver);
+  await pressButton('Alder');
+  const lateOrder = await addOrder({buyerId: orders[0].buyerId});
+  await editOnServer(route, [[orders[0], lateOrder]]);
+
+  phone.appStateMonitor.setForeground(true);
+
+  expect(
+    await screen.findByText(`The office added #${lateOrder.orderNumber}`),
+  ).toBeOnTheScreen();
+});
+
 test('a change made while the app was closed is shown on the next opening', async () => {
   const {driver, route, orders} = await addDriverRoute(['Alder', 'Birch']);
   const phone = await launchOnRoute(driver);

@@ -10,18 +10,20 @@ import {
 
 export const WEEK_DAY_COUNT = 7;
 
+const STATUS_ORDER = ['in_progress', 'planned', 'completed'];
+
 /** Returns Monday to Sunday of the week of `date`. */
 export function listWeekDates(date) {
   const monday = toCalendarDate(startOfISOWeek(parseCalendarDate(date)));
   return times(WEEK_DAY_COUNT, index => addCalendarDays(monday, index));
 }
 
-/** The user's own routes come first, and an open one before a completed one. */
+/** The user's own routes come first, then the order is by status and age. */
 export function listDayRoutes(routes, date, userId) {
   return sortBy(
     routes.filter(route => route.date === date),
     route => route.driverId !== userId,
-    route => route.driverId === userId && route.status === 'completed',
+    route => STATUS_ORDER.indexOf(route.status),
     'createdAt',
     'id',
   );

@@ -11,6 +11,7 @@ import {strings} from '../../constants/strings';
 import {spacing} from '../../constants/theme';
 import {useSession} from '../../hooks/useSession';
 import {formatCalendarDate} from '../../utils/formatDates';
+import {hideToast} from '../../utils/showToast';
 import {joinFacts} from './joinFacts';
 import {LoadingTab} from './loading/LoadingTab';
 import {useRouteNavigation} from './mapLinks/useRouteNavigation';
@@ -33,10 +34,18 @@ export const RouteContent = observer(function RouteContent({store, route}) {
   const routeNavigation = useRouteNavigation(route);
   const [tab, setTab] = useState('stops');
   const [overlay, setOverlay] = useState(null);
-  const canDrive =
-    route.driverId === session.user.id ||
-    session.hasPermission(PERMISSIONS.routesPlan);
-  const sharedProps = {store, route, canDrive};
+  const isDriver = route.driverId === session.user.id;
+  const canPlan = session.hasPermission(PERMISSIONS.routesPlan);
+  const sharedProps = {store, route, canDrive: isDriver || canPlan};
+  // A planner is the office, and is told only about a route that they drive.
+  const isNotified = route.status !== 'completed' && (isDriver || !canPlan);
+  const planChanges = isNotified ? localRoute.findPlanChanges(route) : null;
+
+  function openOverlay(newOverlay) {
+    // The Undo toast of the previous stop would cover the sheet's buttons.
+    hideToast();
+    setOverlay(newOverlay);
+  }
 
   return (
     <ScreenContainer
@@ -46,7 +55,7 @@ export const RouteContent = observer(function RouteContent({store, route}) {
         <IconAction
           icon="dots-vertical"
           label={menu.title}
-          onPress={() => setOverlay({name: 'menu'})}
+          onPress={() => openOverlay({name: 'menu'})}
         />
       }>
       <View style={styles.header}>
@@ -54,15 +63,16 @@ export const RouteContent = observer(function RouteContent({store, route}) {
         <RefreshFailureBanner store={store} />
         <RouteNotices
           route={route}
-          localRoute={localRoute}
-          onChooseDriver={() => setOverlay({name: 'driver'})}
+          planChanges={planChanges}
+          onAcknowledge={() => localRoute.acknowledgePlan(route)}
+          onChooseDriver={() => openOverlay({name: 'driver'})}
         />
       </View>
       {tab === 'stops' ? (
         <StopsTab
           {...sharedProps}
           routeNavigation={routeNavigation}
-          onOpenOverlay={setOverlay}
+          onOpenOverlay={openOverlay}
         />
       ) : (
         <LoadingTab
@@ -73,6 +83,7 @@ export const RouteContent = observer(function RouteContent({store, route}) {
       )}
       <RouteOverlays
         {...sharedProps}
+        planChanges={planChanges}
         routeNavigation={routeNavigation}
         overlay={overlay}
         onChange={setOverlay}

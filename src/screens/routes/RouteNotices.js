@@ -1,4 +1,3 @@
-import truncate from 'lodash/truncate';
 import {observer} from 'mobx-react-lite';
 
 import {AlertBanner} from '../../components/AlertBanner/AlertBanner';
@@ -6,6 +5,7 @@ import {PERMISSIONS} from '../../constants/permissions';
 import {strings} from '../../constants/strings';
 import {useSession} from '../../hooks/useSession';
 import {formatCalendarDate} from '../../utils/formatDates';
+import {truncateText} from '../../utils/truncateText';
 
 const {changes: text, needsDriver, view} = strings.routes;
 
@@ -13,10 +13,7 @@ const {changes: text, needsDriver, view} = strings.routes;
 const MAX_ORDER_LIST_LENGTH = 70;
 
 function describeOrders(orders) {
-  return truncate(text.buyerOrders(orders), {
-    length: MAX_ORDER_LIST_LENGTH,
-    omission: '…',
-  });
+  return truncateText(text.buyerOrders(orders), MAX_ORDER_LIST_LENGTH);
 }
 
 function describeChanges(changes, route) {
@@ -34,16 +31,12 @@ function describeChanges(changes, route) {
 
 export const RouteNotices = observer(function RouteNotices({
   route,
-  localRoute,
+  planChanges,
+  onAcknowledge,
   onChooseDriver,
 }) {
   const session = useSession();
   const canPlan = session.hasPermission(PERMISSIONS.routesPlan);
-  // A planner is the office, and is told only about a route that they drive.
-  const isNotified =
-    route.status !== 'completed' &&
-    (!canPlan || route.driverId === session.user.id);
-  const changes = isNotified && localRoute.findPlanChanges(route);
 
   return (
     <>
@@ -57,14 +50,14 @@ export const RouteNotices = observer(function RouteNotices({
           onAction={onChooseDriver}
         />
       )}
-      {changes && (
+      {planChanges && (
         <AlertBanner
           tone="warning"
           icon="update"
           title={text.title}
-          message={describeChanges(changes, route)}
+          message={describeChanges(planChanges, route)}
           actionLabel={text.acknowledge}
-          onAction={() => localRoute.acknowledgePlan(route)}
+          onAction={onAcknowledge}
         />
       )}
     </>

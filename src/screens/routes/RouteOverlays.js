@@ -20,6 +20,7 @@ export function RouteOverlays({
   store,
   route,
   canDrive,
+  planChanges,
   routeNavigation,
   overlay,
   onChange,
@@ -46,6 +47,7 @@ export function RouteOverlays({
         {...getOverlayProps('stop')}
         store={store}
         stop={stop}
+        planChanges={planChanges}
         canDrive={canDrive}
         onOpenOverlay={openOverlay}
       />

@@ -1,3 +1,4 @@
+import intersectionBy from 'lodash/intersectionBy';
 import {observer} from 'mobx-react-lite';
 
 import {AlertBanner} from '../../../components/AlertBanner/AlertBanner';
@@ -5,6 +6,7 @@ import {BottomSheet} from '../../../components/BottomSheet/BottomSheet';
 import {SequenceMarker} from '../../../components/SequenceMarker/SequenceMarker';
 import {strings} from '../../../constants/strings';
 import {useSession} from '../../../hooks/useSession';
+import {formatAddress} from '../../../utils/formatAddress';
 import {formatTime} from '../../../utils/formatDates';
 import {describeFailure} from '../describeFailure';
 import {joinFacts} from '../joinFacts';
@@ -50,11 +52,17 @@ export const StopSheet = observer(function StopSheet({
   store,
   stop,
   canDrive,
+  planChanges,
   onOpenOverlay,
   ...sheetProps
 }) {
   const {captures} = useSession();
   const {buyer} = stop;
+  const addedOrders = intersectionBy(
+    stop.orders,
+    planChanges?.addedOrders,
+    'orderNumber',
+  );
 
   return (
     <BottomSheet
@@ -67,7 +75,7 @@ export const StopSheet = observer(function StopSheet({
         />
       }
       title={buyer.name}
-      subtitle={`${buyer.address}, ${buyer.city}`}
+      subtitle={formatAddress(buyer)}
       footer={
         <StopSheetActions
           store={store}
@@ -78,6 +86,13 @@ export const StopSheet = observer(function StopSheet({
         />
       }>
       <OutcomeBanner stop={stop} />
+      {addedOrders.length > 0 && (
+        <AlertBanner
+          tone="warning"
+          icon="update"
+          title={strings.routes.changes.addedToStop(addedOrders)}
+        />
+      )}
       {captures.findPendingLocation(buyer.id) && (
         <AlertBanner
           icon="cloud-upload-outline"

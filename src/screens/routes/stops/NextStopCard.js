@@ -6,10 +6,11 @@ import {ButtonRow} from '../../../components/ButtonRow/ButtonRow';
 import {ListCard} from '../../../components/ListCard/ListCard';
 import {SequenceMarker} from '../../../components/SequenceMarker/SequenceMarker';
 import {ThemedButton} from '../../../components/ThemedButton/ThemedButton';
+import {ThemedIcon} from '../../../components/ThemedIcon/ThemedIcon';
 import {ThemedText} from '../../../components/ThemedText/ThemedText';
 import {TouchTarget} from '../../../components/TouchTarget/TouchTarget';
 import {strings} from '../../../constants/strings';
-import {spacing} from '../../../constants/theme';
+import {sizes, spacing} from '../../../constants/theme';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {usePhoneCall} from '../../../hooks/usePhoneCall';
 import {useSession} from '../../../hooks/useSession';
@@ -49,6 +50,10 @@ export const NextStopCard = observer(function NextStopCard({
   const callPhone = usePhoneCall();
   const isStopNew = useIsStopNew(stop.id);
   const {name, phone} = stop.buyer;
+  const notes = [...stop.orders, stop.buyer]
+    .map(record => record.notes)
+    .filter(Boolean)
+    .join(' ');
 
   return (
     <ListCard tone="primary">
@@ -65,7 +70,17 @@ export const NextStopCard = observer(function NextStopCard({
               </ThemedText>
             }
           />
-          <StopLine variant="headlineSmall" text={name} />
+          <StopLine
+            variant="headlineSmall"
+            text={name}
+            trailing={
+              <ThemedIcon
+                name="chevron-right"
+                color="onPrimaryContainer"
+                style={styles.chevron}
+              />
+            }
+          />
           <StopFacts stop={stop} color="onSurfaceBody" />
         </View>
       </TouchTarget>
@@ -101,6 +116,21 @@ export const NextStopCard = observer(function NextStopCard({
           />
         )}
       </ButtonRow>
+      {notes !== '' && (
+        <TouchTarget onPress={onPress} style={styles.notes}>
+          <ThemedIcon
+            name="note-text-outline"
+            size={20}
+            color="onPrimaryContainer"
+          />
+          <ThemedText
+            color="onSurfaceBody"
+            numberOfLines={2}
+            style={styles.texts}>
+            {notes}
+          </ThemedText>
+        </TouchTarget>
+      )}
     </ListCard>
   );
 });
@@ -113,9 +143,19 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   texts: {flex: 1},
+  chevron: {alignSelf: 'center', marginRight: -6},
+  notes: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: -spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   actions: {padding: spacing.md, paddingTop: 0},
   button: {
-    minHeight: 52,
+    minHeight: sizes.control,
     gap: spacing.xs,
     paddingHorizontal: 6,
     borderWidth: 0,

@@ -1,4 +1,5 @@
 import {observer} from 'mobx-react-lite';
+import {useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {ActionFooter} from '../../../components/ActionFooter/ActionFooter';
@@ -34,6 +35,12 @@ export const StopsTab = observer(function StopsTab({
     groupStops(route);
   const canStart = canDrive && route.status === 'planned';
   const canComplete = canDrive && route.status === 'in_progress';
+  const scrollViewRef = useRef(null);
+  const nextBuyerId = nextStop?.buyerId;
+
+  useEffect(() => {
+    scrollViewRef.current.scrollTo({y: 0});
+  }, [nextBuyerId]);
 
   const openStop = ({buyerId}) => onOpenOverlay({name: 'stop', buyerId});
   const openNavigation = () =>
@@ -59,6 +66,7 @@ export const StopsTab = observer(function StopsTab({
   return (
     <>
       <ScrollView
+        ref={scrollViewRef}
         refreshControl={<ThemedRefreshControl store={store} />}
         contentContainerStyle={styles.content}>
         <StopsMap
