@@ -34,7 +34,7 @@ export const planner = {
     title: 'Choose a driver',
     multipleTitle: 'Choose drivers',
     multipleSwitch: 'Several drivers',
-    multipleHint: 'Split the orders into a route for each',
+    multipleHint: 'Plan the day in one step',
   },
 
   noDepot: {

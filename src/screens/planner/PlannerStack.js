@@ -5,7 +5,6 @@ import {useEffect, useState} from 'react';
 
 import {UnsavedChangesDialog} from '../../components/UnsavedChangesDialog/UnsavedChangesDialog';
 import {useSession} from '../../hooks/useSession';
-import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
 import {PlanDraftStore} from '../../models/planner/PlanDraftStore';
 import {DayPlanStep} from './day/DayPlanStep';
 import {PLANNER_STEPS} from './plannerSteps';
@@ -39,9 +38,6 @@ export const PlannerStack = observer(function PlannerStack({
   const session = useSession();
   const [draft] = useState(() => createDraft(session, input.data, initialDate));
   const planSave = usePlanSave(draft, input);
-  const unsavedChangesDialog = useUnsavedChangesGuard(
-    draft.hasChanges && !planSave.isSaved,
-  );
 
   useEffect(() => {
     // Orders that this plan may have just routed are not another planner's.
@@ -69,7 +65,7 @@ export const PlannerStack = observer(function PlannerStack({
           )}
         </Stack.Screen>
       </Stack.Navigator>
-      <UnsavedChangesDialog {...unsavedChangesDialog} />
+      <UnsavedChangesDialog {...planSave.unsavedChangesDialog} />
     </>
   );
 });

@@ -4,6 +4,7 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {SCREENS} from '../../constants/screenNames';
 import {strings} from '../../constants/strings';
 import {useAdapters} from '../../hooks/useAdapters';
+import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
 import {useWriteAction} from '../../hooks/useWriteAction';
 import {sendPlan} from '../../models/planner/sendPlan';
 import {showToast} from '../../utils/showToast';
@@ -20,6 +21,9 @@ export function usePlanSave(draft, input) {
   const [mayBeStored, setMayBeStored] = useState(false);
   const [error, setError] = useState(null);
   const [result, setResult] = useState(null);
+  const unsavedChangesDialog = useUnsavedChangesGuard(
+    draft.hasChanges && !result,
+  );
 
   const {runAction, isRunning} = useWriteAction({
     sendRequest(api) {
@@ -63,7 +67,7 @@ export function usePlanSave(draft, input) {
     }
   });
 
-  // The unsaved changes guard lifts in the render that sets `result`.
+  // The guard lifts in the render that sets `result`, so leaving waits for it.
   useEffect(() => {
     if (result) {
       leavePlanner(result);
@@ -73,7 +77,7 @@ export function usePlanSave(draft, input) {
   return {
     savePlan: runAction,
     isSaving: isRunning || result !== null,
-    isSaved: result !== null,
+    unsavedChangesDialog,
     mayBeStored,
     error,
     loadLatestRoute() {
