@@ -3,6 +3,7 @@ import {formatCount} from './formatCount';
 const formatOrderCount = count => formatCount(count, 'order');
 const formatItemCount = count => formatCount(count, 'item');
 const formatProductCount = count => formatCount(count, 'product');
+const preventLineBreaks = text => text.replaceAll(' ', '\u00a0');
 
 export const orders = {
   statuses: {
@@ -15,7 +16,6 @@ export const orders = {
   noLocation: 'No location',
   items: 'Items',
   total: 'Total',
-  address: ({address, city}) => `${address}, ${city}`,
   itemCount: formatItemCount,
   productCount: formatProductCount,
 
@@ -30,7 +30,7 @@ export const orders = {
     total: amount => `Total ${amount}`,
     emptyTitle: 'No orders in this group.',
     emptyMessages: {
-      unrouted: 'New orders wait here until they go on a route.',
+      unrouted: 'New orders wait here until you put them on a route.',
       routed: 'Orders stay here from planning until they’re archived.',
       archived: 'Delivered orders move here when they’re archived.',
     },
@@ -115,7 +115,7 @@ export const orders = {
     addProduct: 'Add product',
     linesRequired: 'Add at least one product',
     productDetails: (productCode, price, unit) =>
-      `${productCode} · ${price} / ${unit}`,
+      `${productCode} · ${price} ${preventLineBreaks(`/ ${unit}`)}`,
     notes: 'Notes',
     notesPlaceholder: 'Anything the driver should know',
     total: itemCount => `Total · ${formatItemCount(itemCount)}`,

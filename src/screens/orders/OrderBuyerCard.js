@@ -6,6 +6,7 @@ import {ListRow} from '../../components/ListRow/ListRow';
 import {RowDivider} from '../../components/RowDivider/RowDivider';
 import {StatusChip} from '../../components/StatusChip/StatusChip';
 import {strings} from '../../constants/strings';
+import {formatAddress} from '../../utils/formatAddress';
 
 /**
  * The buyer and the notes of a stored order.
@@ -20,7 +21,7 @@ export function OrderBuyerCard({order: {buyer, notes}, onOpenBuyer}) {
         leading={<IconTile name={buyer.name} colorKey={buyer.id} />}
         title={buyer.name}
         titleLines={2}
-        support={strings.orders.address(buyer)}
+        support={formatAddress(buyer)}
         trailing={
           buyer.isDeleted && (
             <StatusChip

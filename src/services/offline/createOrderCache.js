@@ -24,7 +24,6 @@ const SUMMARY_SQL = `
     CAST(coalesce(sum(total_cents) FILTER (WHERE is_unrouted), 0) AS TEXT) AS unroutedTotalCents,
     count(*) FILTER (WHERE NOT is_unrouted) AS routedCount,
     CAST(coalesce(sum(total_cents) FILTER (WHERE NOT is_unrouted), 0) AS TEXT) AS routedTotalCents,
-    count(*) FILTER (WHERE status = 'delivered') AS deliveredCount,
     count(*) FILTER (WHERE is_unrouted AND has_location) AS routableOrderCount,
     count(DISTINCT buyer_id) FILTER (WHERE is_unrouted AND has_location) AS routableStopCount
   FROM (

@@ -11,6 +11,7 @@ import {SectionHeading} from '../../../components/SectionHeading/SectionHeading'
 import {ThemedIcon} from '../../../components/ThemedIcon/ThemedIcon';
 import {strings} from '../../../constants/strings';
 import {spacing} from '../../../constants/theme';
+import {formatAddress} from '../../../utils/formatAddress';
 import {ORDER_STEPS} from './orderSteps';
 
 const text = strings.orders.form;
@@ -44,7 +45,7 @@ export function BuyerField({form, onFocus}) {
               )
             }
             title={buyer?.name ?? text.chooseBuyer}
-            support={buyer && strings.orders.address(buyer)}
+            support={buyer && formatAddress(buyer)}
             trailing={<ThemedIcon name="chevron-down" size={22} />}
           />
         </ListCard>

@@ -19,6 +19,7 @@ import {usePagedList} from '../../../hooks/useQuery';
 import {useSearchText} from '../../../hooks/useSearchText';
 import {useSession} from '../../../hooks/useSession';
 import {buyerOptionsQuery} from '../../../models/orders/orderQueries';
+import {formatAddress} from '../../../utils/formatAddress';
 import {setFormValue} from './formValues';
 import {ORDER_STEPS} from './orderSteps';
 import {PickerSearchField} from './PickerSearchField';
@@ -34,7 +35,7 @@ function BuyerOptionRow({buyer, isFirst, isLast, isSelected, onPress}) {
         aria-selected={isSelected}
         leading={<IconTile name={buyer.name} colorKey={buyer.id} />}
         title={buyer.name}
-        support={strings.orders.address(buyer)}
+        support={formatAddress(buyer)}
         supportLines={1}
         trailing={
           <>

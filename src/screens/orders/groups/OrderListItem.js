@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {Checkbox} from '../../../components/Checkbox/Checkbox';
 import {IconTile} from '../../../components/IconTile/IconTile';
@@ -13,6 +13,9 @@ import {strings} from '../../../constants/strings';
 import {spacing} from '../../../constants/theme';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {getTitleLineCount} from '../../../utils/getTitleLineCount';
+
+/** Below this width per unit of font scale, the tile would push the chip onto a third line. */
+const MIN_WIDTH_FOR_TILE = 375;
 
 function OrderChip({order}) {
   if (order.status === 'routed' || order.status === 'delivered') {
@@ -37,6 +40,7 @@ export const OrderListItem = observer(function OrderListItem({
 }) {
   const navigation = useNavigation();
   const {formatCents, formatDay} = useFormatters();
+  const {width, fontScale} = useWindowDimensions();
   const isSelected = selection.hasOrder(order);
   const toggleOrder = () => selection.toggleOrder(order);
   const controlProps = selection.isActive
@@ -52,9 +56,8 @@ export const OrderListItem = observer(function OrderListItem({
       onLongPress={toggleOrder}
       style={styles.card}
       {...controlProps}>
-      {selection.isActive ? (
-        <Checkbox isChecked={isSelected} />
-      ) : (
+      {selection.isActive && <Checkbox isChecked={isSelected} />}
+      {!selection.isActive && width / fontScale >= MIN_WIDTH_FOR_TILE && (
         <IconTile name={order.buyer.name} colorKey={order.buyerId} />
       )}
       <View style={styles.lines}>

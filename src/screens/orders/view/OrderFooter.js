@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
+import {StyleSheet, View} from 'react-native';
 
 import {ActionFooter} from '../../../components/ActionFooter/ActionFooter';
-import {ButtonRow} from '../../../components/ButtonRow/ButtonRow';
 import {ThemedButton} from '../../../components/ThemedButton/ThemedButton';
 import {SCREENS} from '../../../constants/screenNames';
 import {strings} from '../../../constants/strings';
+import {spacing} from '../../../constants/theme';
 import {useSession} from '../../../hooks/useSession';
 import {getPermittedActions} from '../../../models/orders/getPermittedActions';
 import {ArchiveButton, DeliverButton} from './actionButtons';
@@ -27,12 +28,13 @@ export const OrderFooter = observer(function OrderFooter({store, order}) {
 
   return (
     <ActionFooter>
-      <ButtonRow>
+      <View style={styles.row}>
         {canDuplicate && (
           <ThemedButton
             variant={hasStatusAction ? 'tonal' : 'filled'}
             icon={hasStatusAction ? undefined : 'repeat'}
             label={view.duplicate}
+            style={!hasStatusAction && styles.mainAction}
             isDisabled={session.isOffline}
             onPress={() =>
               navigation.navigate(SCREENS.orderEdit, {sourceOrderId: order.id})
@@ -43,15 +45,29 @@ export const OrderFooter = observer(function OrderFooter({store, order}) {
           <ThemedButton
             icon="pencil-outline"
             label={view.edit}
+            style={styles.mainAction}
             isDisabled={session.isOffline}
             onPress={() =>
               navigation.navigate(SCREENS.orderEdit, {orderId: order.id})
             }
           />
         )}
-        {canDeliver && <DeliverButton store={store} order={order} />}
-        {canArchive && <ArchiveButton order={order} />}
-      </ButtonRow>
+        {canDeliver && (
+          <DeliverButton
+            style={styles.mainAction}
+            store={store}
+            order={order}
+          />
+        )}
+        {canArchive && (
+          <ArchiveButton style={styles.mainAction} order={order} />
+        )}
+      </View>
     </ActionFooter>
   );
+});
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  mainAction: {flexGrow: 1},
 });

@@ -33,6 +33,13 @@ function listSteps(order) {
   ];
 }
 
+/** "Dana Whitlock" becomes "Dana W.", which fits a quarter of the card. */
+function abbreviateName(displayName) {
+  const [firstName, ...otherNames] = displayName.split(/\s+/);
+  const [lastInitial] = otherNames.at(-1) ?? '';
+  return lastInitial ? `${firstName} ${lastInitial}.` : firstName;
+}
+
 function StepMarker({status, isReached, isCurrent}) {
   const {colors} = useAppTheme();
   if (!isReached) {
@@ -101,7 +108,7 @@ const TimelineStep = observer(function TimelineStep({
       {isReached && (
         <>
           <StepCaption>{formatDay(instant)}</StepCaption>
-          <StepCaption>{userName}</StepCaption>
+          <StepCaption>{abbreviateName(userName)}</StepCaption>
         </>
       )}
     </View>

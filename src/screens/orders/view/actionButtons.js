@@ -8,11 +8,12 @@ import {OrderActionButton} from './OrderActionButton';
 
 const {view, selection} = strings.orders;
 
-export function DeliverButton({store, order}) {
+export function DeliverButton({store, order, style}) {
   return (
     <OrderActionButton
       icon="check"
       label={view.deliver}
+      style={style}
       sendRequest={api => api.orders.deliverOrder(order.id)}
       onSuccess={deliveredOrder => {
         store.replaceData(deliveredOrder);
@@ -38,11 +39,12 @@ export function UndoDeliveryButton({store, order}) {
 }
 
 /** It asks first, because it replaces Mark delivered under the user's finger. */
-export function ArchiveButton({order}) {
+export function ArchiveButton({order, style}) {
   return (
     <OrderActionButton
       icon="archive-arrow-down-outline"
       label={view.archive}
+      style={style}
       confirmation={{
         icon: 'archive-arrow-down-outline',
         title: view.archiveTitle(order.orderNumber),

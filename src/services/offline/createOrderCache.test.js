@@ -1,0 +1,95 @@
+import initSqlJs from 'sql.js';
+
+import {createFakeCacheDatabase} from '../../../dev/adapters/createFakeCacheDatabase';
+import {createCache} from './createCache';
+
+const sqlJsLoading = initSqlJs();
+
+function buildOrder(
+  orderNumber,
+  {buyerName = 'Corner Shop', hasLocation = true, ...fields} = {},
+) {
+  return {
+    id: `order-${orderNumber}`,
+    orderNumber,
+    status: 'unrouted',
+    version: 1,
+    totalCents: 100,
+    buyerId: buyerName,
+    buyer: {name: buyerName, hasLocation},
+    ...fields,
+  };
+}
+
+async function createFilledCache(orders) {
+  const cacheDatabase = createFakeCacheDatabase({sqlJs: await sqlJsLoading});
+  const cache = createCache(cacheDatabase).orders;
+  await cache.saveOrders(orders);
+  return cache;
+}
+
+test.each([
+  [{}, [120, 12, 3, 1]],
+  [{statusGroup: 'routed'}, [12, 3]],
+  [{buyerId: 'Casa Limón'}, [120, 1]],
+  [{q: 'LIMON casa'}, [120, 1]],
+  [{q: 'co'}, [12]],
+  [{q: '12'}, [12]],
+  [{q: '#120'}, [120]],
+  [{q: '#'}, [120, 12, 3, 1]],
+  [{q: '%'}, []],
+])('the list of %j holds the orders %j', async (params, expectedNumbers) => {
+  const cache = await createFilledCache([
+    buildOrder(1, {buyerName: 'Casa Limón', status: 'archived'}),
+    buildOrder(3, {buyerName: 'Tin Roof Coffee', status: 'delivered'}),
+    buildOrder(12, {status: 'routed'}),
+    buildOrder(120, {buyerName: 'Casa Limón'}),
+  ]);
+
+  const {items} = await cache.listOrders({...params, limit: 50});
+
+  expect(items.map(order => order.orderNumber)).toEqual(expectedNumbers);
+});
+
+test('the summary counts and sums the open orders by group', async () => {
+  const cache = await createFilledCache([
+    buildOrder(1, {totalCents: 1999979980000201}),
+    buildOrder(2),
+    buildOrder(3, {buyerName: 'Unlocated', hasLocation: false}),
+    buildOrder(4, {status: 'routed'}),
+    buildOrder(5, {status: 'delivered'}),
+    buildOrder(6, {status: 'archived'}),
+  ]);
+
+  expect(await cache.summarizeOpenOrders()).toEqual({
+    unroutedCount: 3,
+    unroutedTotalCents: '1999979980000401',
+    routedCount: 2,
+    routedTotalCents: '200',
+    routableOrderCount: 2,
+    routableStopCount: 1,
+  });
+});
+
+describe('a list row that is saved over a record', () => {
+  const record = buildOrder(1, {lines: [{quantity: 3}]});
+
+  test('updates its status and keeps its lines', async () => {
+    const cache = await createFilledCache([record]);
+
+    await cache.saveOrders([buildOrder(1, {status: 'archived'})]);
+
+    expect(await cache.findOrder(record.id)).toEqual({
+      ...record,
+      status: 'archived',
+    });
+  });
+
+  test('hides the lines of an earlier version', async () => {
+    const cache = await createFilledCache([record]);
+
+    await cache.saveOrders([buildOrder(1, {status: 'archived', version: 2})]);
+
+    expect(await cache.findOrder(record.id)).toBeNull();
+  });
+});
