@@ -1,6 +1,8 @@
 import truncate from 'lodash/truncate';
 
-/** Shortens `text` for use inside a sentence, where a line limit would cut the rest. */
-export function truncateText(text, maxLength = 40) {
-  return truncate(text, {length: maxLength, omission: '…'});
+const MAX_LENGTH = 40;
+
+/** Shortens a name inside a sentence, where a line limit would cut the rest. */
+export function truncateText(text) {
+  return truncate(text, {length: MAX_LENGTH, omission: '…'});
 }

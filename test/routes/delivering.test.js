@@ -198,6 +198,18 @@ test('offline, recording a stop is disabled with the reason', async () => {
   expect(screen.getByRole('button', {name: 'Couldn’t deliver'})).toBeDisabled();
 });
 
+test('View buyer opens the buyer', async () => {
+  await addDriverRoute(['Alder']);
+  await launchOnRoute(backend.admin);
+  await pressButton('Alder');
+
+  await pressButton('View buyer');
+
+  expect(
+    await screen.findByRole('button', {name: 'New order'}),
+  ).toBeOnTheScreen();
+});
+
 test('Fix location stores the fix as the buyer’s location', async () => {
   const {orders} = await addDriverRoute(['Alder']);
   const phone = await launchOnRoute(backend.admin);

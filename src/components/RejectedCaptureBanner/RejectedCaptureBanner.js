@@ -1,12 +1,11 @@
-import truncate from 'lodash/truncate';
 import {observer} from 'mobx-react-lite';
 
 import {strings} from '../../constants/strings';
 import {useSession} from '../../hooks/useSession';
+import {truncateText} from '../../utils/truncateText';
 import {AlertBanner} from '../AlertBanner/AlertBanner';
 
 const {rejected} = strings.capture;
-const MAX_NAME_LENGTH = 40;
 
 /** Shows the oldest capture that the server refused; dismissing it reveals the next. */
 export const RejectedCaptureBanner = observer(function RejectedCaptureBanner({
@@ -17,10 +16,7 @@ export const RejectedCaptureBanner = observer(function RejectedCaptureBanner({
   if (!capture) {
     return null;
   }
-  const buyerName = truncate(capture.buyerName, {
-    length: MAX_NAME_LENGTH,
-    omission: '…',
-  });
+  const buyerName = truncateText(capture.buyerName);
   const reason =
     rejected.reasonsByCode[capture.rejectionCode] ?? rejected.otherReason;
 

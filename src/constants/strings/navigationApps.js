@@ -8,7 +8,7 @@ export const navigationApps = {
   mapApp: 'Map app',
   mapAppSubtitle: 'Opens when you tap Navigate',
   routesAndStops: 'Single stops and whole routes',
-  stopsOnly: routeAppName => `Single stops. Routes open in ${routeAppName}.`,
+  stopsOnly: 'Single stops only',
   choiceNotSaved: 'Couldn’t save your choice. Please try again.',
 
   open: 'Open in navigation',

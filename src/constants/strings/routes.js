@@ -10,11 +10,6 @@ function formatOrdinal(number) {
 const formatOrderNumbers = orders =>
   orders.map(({orderNumber}) => `#${orderNumber}`).join(', ');
 
-const formatBuyerOrders = orders =>
-  orders
-    .map(({orderNumber, buyerName}) => `#${orderNumber} for ${buyerName}`)
-    .join(', ');
-
 export const routes = {
   statuses: {
     planned: 'Planned',
@@ -58,7 +53,7 @@ export const routes = {
     cancelledTitle: 'This route was cancelled',
     cancelledMessage: 'Its orders are back in Unrouted.',
     goBack: 'Go back',
-    needsDriverMessage: 'Its driver can no longer take routes.',
+    needsDriver: 'This route needs a driver',
     chooseDriver: 'Choose',
     distanceToGo: distance => `${distance} to go`,
     deliveredOrders: (count, total) =>
@@ -70,7 +65,7 @@ export const routes = {
 
   changes: {
     title: 'The office changed this route',
-    buyerOrders: formatBuyerOrders,
+    buyerOrder: (orderNumber, buyerName) => `#${orderNumber} for ${buyerName}`,
     added: orders => `Added ${orders}`,
     removed: orders => `Removed ${orders}`,
     addedToStop: orders => `The office added ${formatOrderNumbers(orders)}`,

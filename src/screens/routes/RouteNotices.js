@@ -7,13 +7,19 @@ import {useSession} from '../../hooks/useSession';
 import {formatCalendarDate} from '../../utils/formatDates';
 import {truncateText} from '../../utils/truncateText';
 
-const {changes: text, needsDriver, view} = strings.routes;
+const {changes: text, orderCount, orderNumbers, view} = strings.routes;
 
 // The notice stays above the scrolling content, so its height is bounded.
-const MAX_ORDER_LIST_LENGTH = 70;
+const MAX_LISTED_ORDER_COUNT = 8;
 
 function describeOrders(orders) {
-  return truncateText(text.buyerOrders(orders), MAX_ORDER_LIST_LENGTH);
+  if (orders.length === 1) {
+    const [{orderNumber, buyerName}] = orders;
+    return text.buyerOrder(orderNumber, truncateText(buyerName));
+  }
+  return orders.length > MAX_LISTED_ORDER_COUNT
+    ? orderCount(orders.length)
+    : orderNumbers(orders);
 }
 
 function describeChanges(changes, route) {
@@ -44,8 +50,7 @@ export const RouteNotices = observer(function RouteNotices({
         <AlertBanner
           tone="warning"
           icon="account-alert-outline"
-          title={needsDriver}
-          message={view.needsDriverMessage}
+          title={view.needsDriver}
           actionLabel={canPlan && !session.isOffline && view.chooseDriver}
           onAction={onChooseDriver}
         />

@@ -13,7 +13,7 @@ export function MapAppSheet({
   if (!selection) {
     return null;
   }
-  const {mapApps, pointApp, routeApp} = selection;
+  const {mapApps, pointApp} = selection;
 
   function handleSelect(mapAppId) {
     const {supportsRoutes} = mapApps.find(({id}) => id === mapAppId);
@@ -29,9 +29,7 @@ export function MapAppSheet({
         value: id,
         icon: ICONS[id],
         label: names[id],
-        support: supportsRoutes
-          ? routesAndStops
-          : stopsOnly(names[routeApp.id]),
+        support: supportsRoutes ? routesAndStops : stopsOnly,
       }))}
       value={pointApp.id}
       onSelect={handleSelect}

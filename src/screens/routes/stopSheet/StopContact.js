@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {ButtonRow} from '../../../components/ButtonRow/ButtonRow';
 import {ListCard} from '../../../components/ListCard/ListCard';
@@ -12,6 +12,8 @@ import {strings} from '../../../constants/strings';
 import {spacing} from '../../../constants/theme';
 import {usePhoneCall} from '../../../hooks/usePhoneCall';
 import {useSession} from '../../../hooks/useSession';
+import {formatAddress} from '../../../utils/formatAddress';
+import {joinFacts} from '../joinFacts';
 import {useStopNavigation} from '../useStopNavigation';
 
 const text = strings.routes.stop;
@@ -34,6 +36,7 @@ export const StopContact = observer(function StopContact({stop, onLeave}) {
   const navigateToStop = useStopNavigation();
   const callPhone = usePhoneCall();
   const {id: buyerId, contactName, phone, notes} = stop.buyer;
+  const contact = joinFacts(contactName, phone);
 
   function openBuyer() {
     onLeave();
@@ -64,38 +67,27 @@ export const StopContact = observer(function StopContact({stop, onLeave}) {
           />
         )}
       </ButtonRow>
-      {Boolean(contactName || phone || notes) && (
-        <ListCard tone="neutral" style={styles.card}>
-          {Boolean(contactName || phone) && (
-            <View style={styles.contact}>
-              {contactName && (
-                <ThemedText variant="titleSmall">{contactName}</ThemedText>
-              )}
-              {phone && (
-                <ThemedText selectable color="onSurfaceVariant">
-                  {phone}
-                </ThemedText>
-              )}
-            </View>
-          )}
-          {notes && <ThemedText color="onSurfaceBody">{notes}</ThemedText>}
-        </ListCard>
-      )}
+      <ListCard tone="neutral" style={styles.card}>
+        <ThemedText selectable variant="titleSmall">
+          {formatAddress(stop.buyer)}
+        </ThemedText>
+        {contact !== '' && (
+          <ThemedText selectable color="onSurfaceVariant">
+            {contact}
+          </ThemedText>
+        )}
+        {notes && (
+          <ThemedText color="onSurfaceBody" style={styles.notes}>
+            {notes}
+          </ThemedText>
+        )}
+      </ListCard>
     </>
   );
 });
 
 const styles = StyleSheet.create({
   button: {paddingHorizontal: spacing.sm},
-  card: {
-    gap: spacing.xs,
-    paddingVertical: spacing.md,
-    paddingHorizontal: spacing.lg,
-  },
-  contact: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
+  card: {paddingVertical: spacing.md, paddingHorizontal: spacing.lg},
+  notes: {marginTop: spacing.xs},
 });

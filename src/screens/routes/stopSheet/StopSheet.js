@@ -6,7 +6,6 @@ import {BottomSheet} from '../../../components/BottomSheet/BottomSheet';
 import {SequenceMarker} from '../../../components/SequenceMarker/SequenceMarker';
 import {strings} from '../../../constants/strings';
 import {useSession} from '../../../hooks/useSession';
-import {formatAddress} from '../../../utils/formatAddress';
 import {formatTime} from '../../../utils/formatDates';
 import {describeFailure} from '../describeFailure';
 import {joinFacts} from '../joinFacts';
@@ -14,7 +13,7 @@ import {StopContact} from './StopContact';
 import {StopOrder} from './StopOrder';
 import {StopSheetActions} from './StopSheetActions';
 
-const text = strings.routes.stop;
+const {changes, itemCount, orderCount, stop: text} = strings.routes;
 
 const MARKER_COLORS = {
   delivered: 'success',
@@ -75,7 +74,11 @@ export const StopSheet = observer(function StopSheet({
         />
       }
       title={buyer.name}
-      subtitle={formatAddress(buyer)}
+      subtitle={joinFacts(
+        orderCount(stop.orders.length),
+        itemCount(stop.itemCount),
+        text.loadingPosition(stop.loadingPosition),
+      )}
       footer={
         <StopSheetActions
           store={store}
@@ -90,7 +93,7 @@ export const StopSheet = observer(function StopSheet({
         <AlertBanner
           tone="warning"
           icon="update"
-          title={strings.routes.changes.addedToStop(addedOrders)}
+          title={changes.addedToStop(addedOrders)}
         />
       )}
       {captures.findPendingLocation(buyer.id) && (
