@@ -29,10 +29,9 @@ function hasOutcome(stop) {
 /** Builds a Route from a row of read-repository.js. */
 export function buildRoute(row) {
   const estimate = getEstimate(row);
-  const stops = row.stops.map((stopRow, index) => ({
-    ...buildStop(stopRow),
-    legDistanceM: estimate.legDistancesM?.[index] ?? null,
-  }));
+  const stops = row.stops.map((stopRow, index) =>
+    buildStop(stopRow, estimate.legDistancesM?.[index] ?? null),
+  );
   return {
     ...row,
     ...estimate,

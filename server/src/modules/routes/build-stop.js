@@ -24,17 +24,18 @@ function deriveOutcome({orders, failureReason, failedAt}) {
   };
 }
 
-/** Builds a RouteStop from an element of a route row's `stops`. */
-export function buildStop(stopRow) {
-  const orders = stopRow.orders.map(order => ({
-    ...order,
-    deliveredAt: order.deliveredAt && new Date(order.deliveredAt),
-  }));
-  return {
-    ...stopRow,
-    ...deriveOutcome({...stopRow, orders}),
-    orders,
+/**
+ * Turns an element of a route row's `stops` into a RouteStop. It works in place,
+ * because copying the hundreds of stops of a day would be most of a list's time.
+ */
+export function buildStop(stopRow, legDistanceM) {
+  const {orders} = stopRow;
+  for (const order of orders) {
+    order.deliveredAt &&= new Date(order.deliveredAt);
+  }
+  return Object.assign(stopRow, deriveOutcome(stopRow), {
     orderIds: orders.map(order => order.id).filter(Boolean),
     itemCount: countItems(orders),
-  };
+    legDistanceM,
+  });
 }
