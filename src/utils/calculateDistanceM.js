@@ -1,4 +1,4 @@
-const EARTH_RADIUS_M = 6371008.8;
+export const EARTH_RADIUS_M = 6371008.8;
 
 function toRadians(degrees) {
   return (degrees * Math.PI) / 180;

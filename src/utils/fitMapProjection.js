@@ -1,4 +1,4 @@
-const EARTH_RADIUS_M = 6371008.8;
+import {EARTH_RADIUS_M} from './calculateDistanceM';
 
 /** Mercator is unbounded at the poles. */
 const MAXIMUM_LATITUDE = 85;

@@ -7,6 +7,7 @@ import {
   readFix,
   readStoredBuyer,
 } from '../buyers/buyerSteps';
+import {submitCredentials} from '../session/sessionSteps';
 import {backend} from '../support/backend';
 import {addBuyer} from '../support/fixtures';
 import {pressButton, waitForTextToDisappear} from '../support/interactions';
@@ -18,7 +19,6 @@ import {
   restartApp,
   waitForFirstSync,
 } from '../support/launchApp';
-import {signInAs} from './offlineSteps';
 
 const RETRY_DELAY_MS = 30000;
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -167,7 +167,7 @@ test('an older queued capture does not overwrite a newer location', async () => 
   await goOnline();
 
   expect(
-    await screen.findByText('Someone saved a newer location first.'),
+    await screen.findByText('A newer one was saved first.'),
   ).toBeOnTheScreen();
   expect(await readStoredBuyer(buyer)).toMatchObject({lat: 37.1, lng: -122.1});
 });
@@ -227,13 +227,13 @@ describe('after a session ends with a queued capture', () => {
   test('it is sent when its user signs in again', async () => {
     await setUserActive(true);
 
-    await signInAs(user);
+    await submitCredentials(user);
 
     await waitForStoredLocation(buyer, {...DOOR, locationCapturedBy: user.id});
   });
 
   test('another user neither sees nor sends it', async () => {
-    await signInAs(await addBuyerEditor());
+    await submitCredentials(await addBuyerEditor());
     await waitForFirstSync(phone);
 
     expect(await screen.findByText('No location')).toBeOnTheScreen();

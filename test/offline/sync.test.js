@@ -5,6 +5,7 @@ import {
   listShownBuyerNames,
   openBuyer,
 } from '../buyers/buyerSteps';
+import {signOut, submitCredentials} from '../session/sessionSteps';
 import {addUser, backend} from '../support/backend';
 import {addBuyer, addOrder, addRoute} from '../support/fixtures';
 import {pressButton, waitForTextToDisappear} from '../support/interactions';
@@ -15,7 +16,6 @@ import {
   restartApp,
   waitForFirstSync,
 } from '../support/launchApp';
-import {signInAs} from './offlineSteps';
 
 const MINUTE_MS = 60000;
 
@@ -158,10 +158,9 @@ describe('privacy', () => {
   test('after an admin signs out, a products-only user has no order or buyer on the phone', async () => {
     await addRoute({orders: [await addOrder()]});
     const phone = await launchSyncedAs(backend.admin);
-    await pressButton('Settings');
-    await pressButton('Sign out');
+    await signOut();
 
-    await signInAs(await addUser({permissions: ['products.view']}));
+    await submitCredentials(await addUser({permissions: ['products.view']}));
     await waitForFirstSync(phone);
     await goOffline(phone);
 

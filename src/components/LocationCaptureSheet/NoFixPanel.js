@@ -29,5 +29,5 @@ export function NoFixPanel({status}) {
 }
 
 const styles = StyleSheet.create({
-  panel: {minHeight: 292, justifyContent: 'center'},
+  panel: {minHeight: 342, justifyContent: 'center'},
 });

@@ -1,3 +1,9 @@
+/** The date has non-breaking spaces, so that a long line wraps before it. */
+function describeAuthor(name, day) {
+  const date = `on ${day}`.replace(/ /g, '\u00a0');
+  return name ? `by ${name} ${date}` : date;
+}
+
 export const buyers = {
   directory: {
     search: 'Search buyers',
@@ -34,21 +40,17 @@ export const buyers = {
   location: {
     missingTitle: 'No location yet',
     missingMessage: 'Needed before orders can be routed',
-    capturedBy: (name, day) =>
-      `, captured${name ? ` by ${name}` : ''} on ${day}`,
+    capturedBy: (name, day) => `, captured ${describeAuthor(name, day)}`,
     entered: 'Entered',
-    enteredBy: (name, day) =>
-      `${name ? ` by ${name}` : ''} on ${day}, not captured`,
+    enteredBy: (name, day) => ` ${describeAuthor(name, day)}`,
     pendingSince: (accuracy, time) => `${accuracy}, captured ${time}`,
-    capture: 'Capture location here',
-    enter: 'Enter coordinates',
   },
 
   deletion: {
     action: 'Delete buyer',
-    title: name => `Delete ${name}?`,
-    message:
-      'The buyer leaves the directory for everyone. Archived orders and past routes keep the name.',
+    title: 'Delete this buyer?',
+    message: name =>
+      `${name} leaves the directory for everyone. Archived orders and past routes keep the name.`,
     confirm: 'Delete',
     done: 'Buyer deleted',
     hasOpenOrders: 'A buyer with open orders can’t be deleted.',

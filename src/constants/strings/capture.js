@@ -15,6 +15,7 @@ const APP_SETTINGS_STEPS = {
 };
 
 export const capture = {
+  action: 'Capture location here',
   title: 'Capture location',
   buyerSubtitle: buyerName => `Stand at the door of ${buyerName}`,
   live: 'Live',
@@ -45,11 +46,11 @@ export const capture = {
     },
     searching: {
       title: 'Finding your position',
-      message: 'Stay at the door. This can take up to 30 seconds.',
+      message: 'This can take up to 30 seconds.',
     },
     timedOut: {
       title: 'No position after 30 seconds',
-      message: 'Step outside or closer to a window, then retry.',
+      message: 'Step outside, then retry.',
     },
     unavailable: {
       title: 'Your position isn’t available',
@@ -75,7 +76,7 @@ export const capture = {
       message: 'Location is switched off for every app on this phone.',
       steps: {
         ios: [
-          ['In Settings, go to', 'Privacy & Security'],
+          ['Go to', 'Privacy & Security'],
           ['Turn on', 'Location Services'],
           ['Come back to', 'Cratelane'],
         ],
@@ -90,14 +91,14 @@ export const capture = {
   move: {
     title: 'Move the saved location?',
     message: distance =>
-      `The new spot is ${distance} from the saved one. Drivers will be sent to the new spot.`,
+      `The new spot is ${distance} from the saved one. Drivers will be sent there from now on.`,
     confirm: 'Move location',
   },
 
   outcome: {
     stored: 'Location saved',
     pendingTitle: 'Location kept on your phone',
-    pendingMessage: 'It’s sent as soon as the server can be reached.',
+    pendingMessage: 'It’s sent once you’re connected.',
     notQueuedTitle: 'Couldn’t keep this location',
     notQueuedMessage: 'Free some space on your phone and try again.',
   },
@@ -106,7 +107,7 @@ export const capture = {
     title: buyerName => `Location not saved for ${buyerName}`,
     reasonsByCode: {
       not_found: 'This buyer was deleted.',
-      location_superseded: 'Someone saved a newer location first.',
+      location_superseded: 'A newer one was saved first.',
       forbidden: 'You no longer have access to change locations.',
     },
     otherReason: 'The server didn’t accept it. Capture it again.',
@@ -123,8 +124,8 @@ export const capture = {
       'No coordinates in this text. Open it in your map app, press and hold the spot, and copy the numbers.',
     lat: 'Latitude',
     lng: 'Longitude',
-    latPlaceholder: '37.7749',
-    lngPlaceholder: '-122.4194',
+    latPlaceholder: 'e.g. 37.7749',
+    lngPlaceholder: 'e.g. -122.4194',
     outOfRange: limit => `Enter a number from -${limit} to ${limit}`,
     bothZero: '0, 0 isn’t a real location',
   },

@@ -1,14 +1,12 @@
 import {observer} from 'mobx-react-lite';
-import {useEffect, useRef, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {DirectoryList} from '../../components/DirectoryList/DirectoryList';
 import {EmptyListView} from '../../components/EmptyListView/EmptyListView';
 import {FilterChip} from '../../components/FilterChip/FilterChip';
 import {FloatingActionButton} from '../../components/FloatingActionButton/FloatingActionButton';
-import {PagedList} from '../../components/PagedList/PagedList';
 import {ScreenContainer} from '../../components/ScreenContainer/ScreenContainer';
-import {SearchField} from '../../components/SearchField/SearchField';
-import {FIELD_LIMITS} from '../../constants/fieldLimits';
 import {PERMISSIONS} from '../../constants/permissions';
 import {SCREENS} from '../../constants/screenNames';
 import {strings} from '../../constants/strings';
@@ -49,49 +47,35 @@ export const BuyerDirectoryScreen = observer(function BuyerDirectoryScreen({
   const [needsLocation, setNeedsLocation] = useState(false);
   const list = usePagedList(buyerListQuery, {q, needsLocation});
   const counts = useRemoteRecord(buyerCountsQuery);
-  const listRef = useRef(null);
   const canAdd = session.hasPermission(PERMISSIONS.buyersEdit);
 
-  useEffect(() => {
-    listRef.current.scrollToOffset({offset: 0, animated: false});
-  }, [q, needsLocation]);
-
-  // Pulling the list down also updates the counts and the offline copy.
-  useEffect(() => {
-    if (list.isRefreshing) {
-      counts.refresh();
-      session.sync.pullResources(['buyers']);
-    }
-  }, [list.isRefreshing, counts, session]);
+  const filters = (
+    <View role="radiogroup" style={styles.filters}>
+      <FilterChip
+        label={directory.allFilter}
+        count={counts.data?.allCount}
+        isSelected={!needsLocation}
+        onPress={() => setNeedsLocation(false)}
+      />
+      <FilterChip
+        label={directory.needsLocationFilter}
+        count={counts.data?.needsLocationCount}
+        icon="map-marker-off"
+        iconColor="warning"
+        isSelected={needsLocation}
+        onPress={() => setNeedsLocation(true)}
+      />
+    </View>
+  );
 
   return (
     <ScreenContainer variant="tab" title={strings.common.tabs.buyers}>
-      <View style={styles.controls}>
-        <SearchField
-          placeholder={directory.search}
-          maxLength={FIELD_LIMITS.searchLength}
-          {...searchFieldProps}
-        />
-        <View role="radiogroup" style={styles.filters}>
-          <FilterChip
-            label={directory.allFilter}
-            count={counts.data?.allCount}
-            isSelected={!needsLocation}
-            onPress={() => setNeedsLocation(false)}
-          />
-          <FilterChip
-            label={directory.needsLocationFilter}
-            count={counts.data?.needsLocationCount}
-            icon="map-marker-off"
-            iconColor="warning"
-            isSelected={needsLocation}
-            onPress={() => setNeedsLocation(true)}
-          />
-        </View>
-      </View>
-      <PagedList
-        ref={listRef}
+      <DirectoryList
         list={list}
+        counts={counts}
+        resourceName="buyers"
+        searchFieldProps={{placeholder: directory.search, ...searchFieldProps}}
+        filters={filters}
         renderRow={(buyer, position) => (
           <BuyerRow buyer={buyer} {...position} />
         )}
@@ -114,10 +98,5 @@ export const BuyerDirectoryScreen = observer(function BuyerDirectoryScreen({
 });
 
 const styles = StyleSheet.create({
-  controls: {
-    gap: spacing.sm,
-    paddingTop: spacing.xs,
-    paddingHorizontal: spacing.lg,
-  },
   filters: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
 });

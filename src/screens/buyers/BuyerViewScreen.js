@@ -82,7 +82,7 @@ export const BuyerViewScreen = observer(function BuyerViewScreen({
 const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.md,
     marginBottom: spacing.xs,
   },

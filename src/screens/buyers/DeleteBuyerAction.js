@@ -62,8 +62,8 @@ export const DeleteBuyerAction = observer(function DeleteBuyerAction({buyer}) {
         isVisible={isConfirming}
         icon="trash-can-outline"
         tone="error"
-        title={deletion.title(buyer.name)}
-        message={deletion.message}
+        title={deletion.title}
+        message={deletion.message(buyer.name)}
         confirmLabel={deletion.confirm}
         isLoading={isRunning}
         onConfirm={() => runAction()}

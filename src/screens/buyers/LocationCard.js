@@ -1,20 +1,17 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {BuyerCaptureSheet} from '../../components/BuyerCaptureSheet/BuyerCaptureSheet';
 import {CoordinatesSheet} from '../../components/CoordinatesSheet/CoordinatesSheet';
 import {ListCard} from '../../components/ListCard/ListCard';
-import {RowDivider} from '../../components/RowDivider/RowDivider';
-import {ThemedButton} from '../../components/ThemedButton/ThemedButton';
+import {LocationActions} from '../../components/LocationActions/LocationActions';
 import {PERMISSIONS} from '../../constants/permissions';
 import {strings} from '../../constants/strings';
 import {useSession} from '../../hooks/useSession';
 import {useWriteAction} from '../../hooks/useWriteAction';
 import {showToast} from '../../utils/showToast';
 import {LocationSummary} from './LocationSummary';
-
-const {location: text} = strings.buyers;
 
 export const LocationCard = observer(function LocationCard({buyer}) {
   const session = useSession();
@@ -37,28 +34,11 @@ export const LocationCard = observer(function LocationCard({buyer}) {
         pendingLocation={session.captures.findPendingLocation(buyer.id)}
       />
       {session.hasPermission(PERMISSIONS.buyersEdit) && (
-        <>
-          <View>
-            <RowDivider />
-            <ThemedButton
-              variant="text"
-              icon="crosshairs-gps"
-              label={text.capture}
-              onPress={() => setOpenSheetName('capture')}
-            />
-          </View>
-          <View>
-            <RowDivider />
-            <ThemedButton
-              variant="text"
-              tone="neutral"
-              icon="keyboard-outline"
-              label={text.enter}
-              isDisabled={session.isOffline}
-              onPress={() => setOpenSheetName('coordinates')}
-            />
-          </View>
-        </>
+        <LocationActions
+          canCaptureOffline
+          onCapture={() => setOpenSheetName('capture')}
+          onEnter={() => setOpenSheetName('coordinates')}
+        />
       )}
       <BuyerCaptureSheet
         buyer={buyer}

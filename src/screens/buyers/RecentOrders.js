@@ -109,13 +109,14 @@ export function RecentOrders({buyerId, isRefreshing}) {
 
   return (
     <View>
-      <SectionHeading title={detail.recentOrders} />
+      <SectionHeading title={detail.recentOrders} style={styles.heading} />
       <RecentOrderList store={store} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  heading: {marginTop: -spacing.sm},
   trailing: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   total: {minWidth: 84},
 });
