@@ -3,7 +3,9 @@ import {compileValidator} from './http/validation.js';
 import {getLoggerOptions} from './logger-options.js';
 import {authEndpoints} from './modules/auth/endpoints.js';
 import {buyerEndpoints} from './modules/buyers/endpoints.js';
+import {exportEndpoints} from './modules/exports/endpoints.js';
 import {healthEndpoints} from './modules/health/endpoints.js';
+import {importEndpoints} from './modules/imports/endpoints.js';
 import {optimizationEndpoints} from './modules/optimization/endpoints.js';
 import {orderEndpoints} from './modules/orders/endpoints.js';
 import {productEndpoints} from './modules/products/endpoints.js';
@@ -41,6 +43,8 @@ const ENDPOINTS = [
   orderEndpoints,
   routeEndpoints,
   optimizationEndpoints,
+  importEndpoints,
+  exportEndpoints,
 ];
 
 /**

@@ -5,10 +5,12 @@ export function quoteIdentifier(name) {
   return raw(pg.escapeIdentifier(name));
 }
 
+export function toSnakeCase(key) {
+  return key.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+}
+
 function toColumn(key) {
-  return quoteIdentifier(
-    key.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`),
-  );
+  return quoteIdentifier(toSnakeCase(key));
 }
 
 function getDefinedEntries(record) {

@@ -1,0 +1,80 @@
+import {createValidationError} from '../../errors.js';
+import {lockChangeFeed} from '../change-feeds/repository.js';
+import {splitIntoBatches} from './batches.js';
+import {buildReport} from './build-report.js';
+import {BUYER_RULES} from './buyer-rules.js';
+import {RESOURCE_FIELDS} from './fields.js';
+import {listColumnProblems} from './list-column-problems.js';
+import {planImport} from './plan-import.js';
+import {PRODUCT_RULES} from './product-rules.js';
+import {readTable} from './read-table.js';
+import {insertRecords, updateRecords} from './repository.js';
+
+const RESOURCE_RULES = {buyers: BUYER_RULES, products: PRODUCT_RULES};
+
+function parseColumnFields(columnFields, fields) {
+  const fieldKeys = columnFields?.split(',');
+  if (fieldKeys?.some(key => key !== '' && !Object.hasOwn(fields, key))) {
+    throw createValidationError({
+      columnFields: `must list only ${Object.keys(fields).join(', ')} or empty entries`,
+    });
+  }
+  return fieldKeys;
+}
+
+async function storePlan(transaction, resource, plan, createdBy) {
+  for (const rows of splitIntoBatches(plan.updated)) {
+    const changes = rows.map(row => ({id: row.record.id, ...row.changes}));
+    await updateRecords(transaction, resource, changes);
+  }
+  for (const rows of splitIntoBatches(plan.created)) {
+    const records = rows.map(row => row.changes);
+    await insertRecords(transaction, resource, records, createdBy);
+  }
+}
+
+function runImport(database, task, skipInvalidRows) {
+  return database.runTransaction(async transaction => {
+    // Every write takes this lock, so the records cannot change under the plan.
+    await lockChangeFeed(transaction, task.resource);
+    const plan = await planImport(transaction, task);
+    if (plan.invalid.length > 0 && !skipInvalidRows) {
+      return {plan: {...plan, created: [], updated: []}, isStored: false};
+    }
+    await storePlan(transaction, task.resource, plan, task.origin.userId);
+    return {plan, isStored: true};
+  });
+}
+
+/**
+ * Imports a CSV or XLSX file in one transaction, and resolves with an ImportReport.
+ *
+ * @param {'buyers' | 'products'} resource
+ * @param {object} options The query of the endpoint, and `userId`, which is null for a command.
+ */
+export async function importRecords(
+  {database, clock},
+  resource,
+  bytes,
+  options,
+) {
+  const {dryRun, skipInvalidRows, columnFields, userId = null} = options;
+  const fields = RESOURCE_FIELDS[resource];
+  const rules = RESOURCE_RULES[resource];
+  const table = await readTable(
+    bytes,
+    resource,
+    parseColumnFields(columnFields, fields),
+  );
+
+  const columnProblems = listColumnProblems(table.columns, fields, rules);
+  if (columnProblems.length > 0) {
+    return buildReport({table, fields, columnProblems, isStored: false});
+  }
+  const origin = {userId, importedAt: clock.now()};
+  const task = {resource, rules, rows: table.rows, origin};
+  const outcome = dryRun
+    ? {plan: await planImport(database, task), isStored: false}
+    : await runImport(database, task, skipInvalidRows);
+  return buildReport({table, fields, ...outcome});
+}

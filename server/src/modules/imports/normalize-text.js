@@ -1,0 +1,13 @@
+// These arrive with pasted text, and a workbook cannot hold the control characters.
+// eslint-disable-next-line no-control-regex
+const INVISIBLE_CHARACTERS = /[\x01-\x08\x0e-\x1f\x7f\u200b\ufeff]/g;
+
+/** Removes the differences that depend only on the program that saved `text`. */
+export function normalizeText(text) {
+  return text
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/\r\n?/g, '\n')
+    .replace(/[\u00a0\u202f]/g, ' ')
+    .normalize('NFC')
+    .trim();
+}

@@ -1,0 +1,19 @@
+import {SPREADSHEET_LIMITS} from '../limits.js';
+import {createRefusal} from '../refusals.js';
+import {HEADER_SEARCH_ROW_COUNT} from './match-headers.js';
+import {getCellText} from './parse-cell.js';
+
+/** The number of cells up to and including the last one that has a value. */
+export function countUsedCells(cells) {
+  return cells.findLastIndex(cell => getCellText(cell) !== '') + 1;
+}
+
+/** Appends `row` to `rows` unless it is empty. Stops a file that is far too long. */
+export function collectRow(rows, row) {
+  if (countUsedCells(row.cells) > 0) {
+    rows.push(row);
+  }
+  if (rows.length > SPREADSHEET_LIMITS.rowCount + HEADER_SEARCH_ROW_COUNT) {
+    throw createRefusal('too_many_rows');
+  }
+}

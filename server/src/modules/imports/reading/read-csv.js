@@ -1,0 +1,55 @@
+import Papa from 'papaparse';
+import {createRefusal} from '../refusals.js';
+import {collectRow} from './collect-row.js';
+import {decodeText} from './decode-text.js';
+import {findHeaderRow, HEADER_SEARCH_ROW_COUNT} from './match-headers.js';
+
+// PDF, HTML, XML, JSON and RTF, or a control character, as binary files have.
+// eslint-disable-next-line no-control-regex
+const OTHER_FORMAT = /^\s*(%PDF|<[!?a-z]|{|\[\s*[{["])|^.{0,99}[\0-\x08]/is;
+// Some programs write ="0042" to keep the zeros.
+const TEXT_FORMULA = /^\s*="([^"]*)"\s*$/;
+const MAX_HEADER_LINE_LENGTH = 10_000;
+
+/** Papa reads it from the header: titles and decimal commas would mislead it. */
+function detectDelimiter(text, fields) {
+  const lineResults = text
+    .trimStart()
+    .split(/\n+/, HEADER_SEARCH_ROW_COUNT)
+    .map(line => Papa.parse(line.slice(0, MAX_HEADER_LINE_LENGTH)));
+  const cellRows = lineResults.map(result => result.data[0] ?? []);
+  return lineResults[findHeaderRow(cellRows, fields).index].meta.delimiter;
+}
+
+/** Papa takes a quote for text when a space precedes it, as in `a, "b, c"`. */
+function trimQuotedValues(text, delimiter) {
+  const paddedValue = new RegExp(
+    `(^|[${delimiter}])[ \u00a0]*("[^"]*(?:""[^"]*)*")[ \u00a0]*(?=[${delimiter}]|$)`,
+    'gm',
+  );
+  return text.replace(paddedValue, '$1$2');
+}
+
+/** @returns {{name: null, rows: {rowNumber: number, cells: string[]}[]}[]} One sheet. */
+export function readSheets(bytes, fields) {
+  const text = decodeText(bytes).replace(/\r*\n|\r/g, '\n');
+  if (OTHER_FORMAT.test(text)) {
+    throw createRefusal('not_spreadsheet');
+  }
+  const delimiter = detectDelimiter(text, fields);
+  const rows = [];
+  let rowNumber = 0;
+  Papa.parse(trimQuotedValues(text, delimiter), {
+    delimiter,
+    newline: '\n',
+    step({data, errors}) {
+      rowNumber++;
+      if (errors.length > 0) {
+        throw createRefusal('unbalanced_quote', {rowNumber});
+      }
+      const cells = data.map(cell => cell.replace(TEXT_FORMULA, '$1'));
+      collectRow(rows, {rowNumber, cells});
+    },
+  });
+  return [{name: null, rows}];
+}

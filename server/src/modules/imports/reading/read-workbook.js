@@ -1,0 +1,56 @@
+import {unzipSync, zipSync} from 'fflate';
+import readExcelFile from 'read-excel-file/node';
+import {SPREADSHEET_LIMITS} from '../limits.js';
+import {createRefusal, REFUSAL_CODE} from '../refusals.js';
+import {collectRow} from './collect-row.js';
+import {preserveDisplayedText} from './preserve-displayed-text.js';
+
+const XML_ENTRY = /\.(xml|rels)$/;
+
+/**
+ * A worker's heap limit does not cover buffers. fflate allocates no more than
+ * the size that an entry declares, so the declared sizes bound the memory.
+ */
+function unpackEntries(bytes) {
+  let unpackedBytes = 0;
+  return unzipSync(bytes, {
+    filter({name, size, originalSize}) {
+      if (!XML_ENTRY.test(name)) {
+        return false;
+      }
+      unpackedBytes += Math.max(size, originalSize);
+      if (unpackedBytes > SPREADSHEET_LIMITS.unpackedBytes) {
+        throw createRefusal('unpacks_too_large');
+      }
+      return true;
+    },
+  });
+}
+
+function repackWorkbook(bytes) {
+  const entries = unpackEntries(bytes);
+  preserveDisplayedText(entries);
+  return Buffer.from(zipSync(entries, {level: 0}).buffer);
+}
+
+async function parseWorkbook(bytes) {
+  try {
+    return await readExcelFile(repackWorkbook(bytes));
+  } catch (error) {
+    throw error.code === REFUSAL_CODE
+      ? error
+      : createRefusal('not_spreadsheet');
+  }
+}
+
+/** @returns {Promise<{name: string, rows: {rowNumber: number, cells: unknown[]}[]}[]>} */
+export async function readSheets(bytes) {
+  const sheets = await parseWorkbook(bytes);
+  return sheets.map(({sheet, data}) => {
+    const rows = [];
+    data.forEach((cells, index) =>
+      collectRow(rows, {rowNumber: index + 1, cells}),
+    );
+    return {name: sheet, rows};
+  });
+}

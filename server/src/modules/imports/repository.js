@@ -1,0 +1,79 @@
+import sql, {empty} from 'sql-template-tag';
+import {isUniqueViolation} from '../../database/database-errors.js';
+import {quoteIdentifier, toSnakeCase} from '../../database/sql-fragments.js';
+import {ApiError} from '../../errors.js';
+
+const PAGE_SIZE = 2000;
+
+const BUYER_COLUMNS = sql`buyer_code, name, address, city, contact_name, phone, notes, lat, lng`;
+const PRODUCT_COLUMNS = sql`product_code, name, unit, price_cents`;
+
+// An import writes neither `active` nor `deleted_at`.
+const TABLES = {
+  buyers: {
+    readColumns: sql`${BUYER_COLUMNS}, location_accuracy_m IS NOT NULL AS is_captured`,
+    writtenColumns: sql`${BUYER_COLUMNS},
+      location_accuracy_m, location_captured_at, location_captured_by, location_device_time`,
+    codeIndexName: 'buyers_buyer_code_key',
+  },
+  products: {
+    readColumns: PRODUCT_COLUMNS,
+    writtenColumns: PRODUCT_COLUMNS,
+    codeIndexName: 'products_product_code_key',
+  },
+};
+
+/** Returns the next page of records by id, deleted ones included. */
+export function listRecordsAfter(executor, resource, lastId) {
+  return executor.queryRows(sql`
+    SELECT id, deleted_at IS NOT NULL AS is_deleted, ${TABLES[resource].readColumns}
+    FROM ${quoteIdentifier(resource)}
+    ${lastId ? sql`WHERE id > ${lastId}` : empty}
+    ORDER BY id LIMIT ${PAGE_SIZE}`);
+}
+
+function toRowsJson(records) {
+  return JSON.stringify(
+    records.map(record =>
+      Object.fromEntries(
+        Object.entries(record).map(([key, value]) => [toSnakeCase(key), value]),
+      ),
+    ),
+  );
+}
+
+// PostgreSQL folds the case of a few letters, such as İ, differently from JavaScript.
+function executeWrite(transaction, resource, statement) {
+  return transaction.execute(statement).catch(error => {
+    throw isUniqueViolation(error, TABLES[resource].codeIndexName)
+      ? new ApiError(409, 'code_in_use', 'Two codes differ only in letter case')
+      : error;
+  });
+}
+
+export function insertRecords(transaction, resource, records, createdBy) {
+  const table = quoteIdentifier(resource);
+  const columns = TABLES[resource].writtenColumns;
+  return executeWrite(
+    transaction,
+    resource,
+    sql`
+      INSERT INTO ${table} (${columns}, created_by)
+      SELECT ${columns}, ${createdBy}::uuid
+      FROM json_populate_recordset(NULL::${table}, ${toRowsJson(records)})`,
+  );
+}
+
+/** Each of `changes` has an `id`. A column that it omits keeps its value. */
+export function updateRecords(transaction, resource, changes) {
+  const columns = TABLES[resource].writtenColumns;
+  return executeWrite(
+    transaction,
+    resource,
+    sql`
+      UPDATE ${quoteIdentifier(resource)} AS stored
+      SET (${columns}) = (SELECT ${columns} FROM json_populate_record(stored, change))
+      FROM json_array_elements(${toRowsJson(changes)}) AS change
+      WHERE stored.id = (change ->> 'id')::uuid`,
+  );
+}
