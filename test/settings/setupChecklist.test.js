@@ -1,5 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
+import {pickProducts} from '../orders/orderSteps';
+import {chooseDriver} from '../planner/plannerSteps';
 import {addUser, backend} from '../support/backend';
 import {addBuyer, addProduct} from '../support/fixtures';
 import {fillField, pressButton} from '../support/interactions';
@@ -66,7 +68,7 @@ test('leaves Settings once its last step is done', async () => {
   );
 });
 
-test('leads from an empty database to the first order', async () => {
+test('leads from an empty database to the first route', async () => {
   await launchAppAs(await addFirstUser());
 
   await pressButton('Set currency');
@@ -97,8 +99,20 @@ test('leads from an empty database to the first order', async () => {
 
   await screen.findByText('3 of 4 done');
   await pressButton('Take your first order');
+  await pressButton('Choose a buyer');
+  await pressButton(/^Corner Shop/);
+  await pickProducts(['Salt']);
+  await pressButton('Save order');
+  await screen.findByText('Taken by Dana Whitlock');
+  await pressButton('Back');
+
+  await pressButton(/^Plan route/);
+  await chooseDriver('Dana Whitlock');
+  await pressButton('Select all');
+  await pressButton('Optimize');
+  await pressButton('Create route');
 
   expect(
-    await screen.findByRole('heading', {name: 'New order'}),
+    await screen.findByRole('button', {name: 'Open in navigation'}),
   ).toBeOnTheScreen();
 });

@@ -58,7 +58,7 @@ export const products = {
     deactivated: {
       title: name => `Deactivate ${name}?`,
       message:
-        'It’s on existing orders, so it’s deactivated instead of deleted. You can reactivate it later.',
+        'It’s on existing orders, so it’s deactivated instead of deleted. It can be reactivated later.',
       confirm: 'Deactivate',
       toast: {
         title: 'Product deactivated',

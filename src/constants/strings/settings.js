@@ -84,13 +84,13 @@ export const settings = {
     title: firstName => `Welcome, ${firstName}`,
     message: 'Four steps to get your business running.',
     completeTitle: 'You’re all set',
-    completeMessage: 'Take orders, then plan a route from the Orders tab.',
+    completeMessage: 'Take orders, then plan your first route.',
     progress: (doneCount, stepCount) => `${doneCount} of ${stepCount} done`,
     stepLabel: (title, isDone) => `${title}, ${isDone ? 'done' : 'to do'}`,
     firstOrder: 'Take your first order',
     organization: {
       title: 'Set depot and currency',
-      support: 'Where routes start, and how prices show',
+      support: 'Needed for routes and prices',
       setCurrency: 'Set currency',
       setDepot: 'Set depot',
     },
@@ -101,7 +101,7 @@ export const settings = {
     },
     buyers: {
       title: 'Add your buyers',
-      support: 'With a location, so they can be routed',
+      support: 'With their locations, for routing',
       add: 'Add a buyer',
     },
     team: {

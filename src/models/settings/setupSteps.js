@@ -1,7 +1,8 @@
 import {SCREENS} from '../../constants/screenNames';
 import {strings} from '../../constants/strings';
 
-const {organization, products, buyers, team} = strings.settings.checklist;
+const {checklist, depot} = strings.settings;
+const {organization, products, buyers, team} = checklist;
 
 /** The organization form requires a name, so a missing one means that it was never saved. */
 export function isOrganizationConfigured(settings) {
@@ -17,6 +18,7 @@ export function isOrganizationConfigured(settings) {
  */
 export function listSetupSteps(progress, settings) {
   const isConfigured = isOrganizationConfigured(settings);
+  const isOrganizationDone = isConfigured && progress.hasDepot;
   const addAction = (label, screenName) => ({label, icon: 'plus', screenName});
 
   return [
@@ -24,8 +26,10 @@ export function listSetupSteps(progress, settings) {
       key: 'organization',
       icon: 'warehouse',
       title: organization.title,
-      support: organization.support,
-      isDone: isConfigured && progress.hasDepot,
+      support: isOrganizationDone
+        ? `${settings.depotLabel ?? depot.title} · ${settings.currencyCode}`
+        : organization.support,
+      isDone: isOrganizationDone,
       actions: [
         {
           label: organization.setCurrency,
