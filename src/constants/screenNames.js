@@ -30,4 +30,5 @@ export const SCREENS = {
   userEdit: 'UserEdit', // userId, optional
 
   recordImport: 'RecordImport', // resource: 'buyers' or 'products'
+  orderExport: 'OrderExport',
 };

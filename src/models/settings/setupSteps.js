@@ -20,6 +20,12 @@ export function listSetupSteps(progress, settings) {
   const isConfigured = isOrganizationConfigured(settings);
   const isOrganizationDone = isConfigured && progress.hasDepot;
   const addAction = (label, screenName) => ({label, icon: 'plus', screenName});
+  const importAction = resource => ({
+    label: strings.spreadsheets.menu.importFile,
+    icon: 'tray-arrow-down',
+    screenName: SCREENS.recordImport,
+    params: {resource},
+  });
 
   return [
     {
@@ -49,7 +55,10 @@ export function listSetupSteps(progress, settings) {
       title: products.title,
       support: products.support,
       isDone: progress.hasProducts,
-      actions: [addAction(products.add, SCREENS.productEdit)],
+      actions: [
+        importAction('products'),
+        addAction(products.add, SCREENS.productEdit),
+      ],
     },
     {
       key: 'buyers',
@@ -57,7 +66,10 @@ export function listSetupSteps(progress, settings) {
       title: buyers.title,
       support: buyers.support,
       isDone: progress.hasBuyers,
-      actions: [addAction(buyers.add, SCREENS.buyerEdit)],
+      actions: [
+        importAction('buyers'),
+        addAction(buyers.add, SCREENS.buyerEdit),
+      ],
     },
     {
       key: 'team',

@@ -18,6 +18,8 @@ import {
   buyerCountsQuery,
   buyerListQuery,
 } from '../../models/buyers/buyerQueries';
+import {ImportFileButton} from '../spreadsheets/ImportFileButton';
+import {SpreadsheetMenu} from '../spreadsheets/SpreadsheetMenu';
 import {BuyerRow} from './BuyerRow';
 
 const {directory} = strings.buyers;
@@ -35,6 +37,7 @@ function NoBuyersView({isEveryBuyerLocated, canAdd}) {
       illustration="buyers"
       title={directory.emptyTitle}
       message={canAdd ? directory.emptyMessage : directory.emptyReadOnlyMessage}
+      action={<ImportFileButton resource="buyers" />}
     />
   );
 }
@@ -69,7 +72,10 @@ export const BuyerDirectoryScreen = observer(function BuyerDirectoryScreen({
   );
 
   return (
-    <ScreenContainer variant="tab" title={strings.common.tabs.buyers}>
+    <ScreenContainer
+      variant="tab"
+      title={strings.common.tabs.buyers}
+      action={<SpreadsheetMenu resource="buyers" />}>
       <DirectoryList
         list={list}
         counts={counts}

@@ -1,5 +1,6 @@
 import {EmptyListView} from '../../components/EmptyListView/EmptyListView';
 import {strings} from '../../constants/strings';
+import {ImportFileButton} from '../spreadsheets/ImportFileButton';
 
 const {catalog} = strings.products;
 
@@ -28,6 +29,7 @@ export function NoProductsView({active, hasInactiveProducts, canAdd}) {
       illustration="products"
       title={catalog.emptyTitle}
       message={canAdd ? catalog.emptyMessage : catalog.emptyReadOnlyMessage}
+      action={<ImportFileButton resource="products" />}
     />
   );
 }

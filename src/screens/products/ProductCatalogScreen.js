@@ -20,6 +20,7 @@ import {
   productCountsQuery,
   productListQuery,
 } from '../../models/products/productQueries';
+import {SpreadsheetMenu} from '../spreadsheets/SpreadsheetMenu';
 import {NoProductsView} from './NoProductsView';
 import {ProductRow} from './ProductRow';
 
@@ -78,7 +79,10 @@ export const ProductCatalogScreen = observer(function ProductCatalogScreen({
   );
 
   return (
-    <ScreenContainer variant="tab" title={strings.common.tabs.products}>
+    <ScreenContainer
+      variant="tab"
+      title={strings.common.tabs.products}
+      action={<SpreadsheetMenu resource="products" />}>
       <View style={styles.controls}>
         <SearchField
           placeholder={catalog.search}

@@ -37,9 +37,9 @@ const SetupSteps = observer(function SetupSteps({steps}) {
   const nextStep = steps.find(step => !step.isDone);
   const [firstName] = user.displayName.split(' ');
 
-  function runAction({screenName}) {
+  function runAction({screenName, params}) {
     setSelectedKey(null);
-    navigation.navigate(screenName);
+    navigation.navigate(screenName, params);
   }
 
   return (

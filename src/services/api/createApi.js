@@ -5,6 +5,7 @@ import {createPlanningResource} from './planningResource';
 import {createProductResource} from './productResource';
 import {createRouteResource} from './routeResource';
 import {createSettingsResource} from './settingsResource';
+import {createSpreadsheetResource} from './spreadsheetResource';
 import {createUserResource} from './userResource';
 
 function createMethods(sendRequest, signal) {
@@ -34,6 +35,7 @@ export function createApi(sendRequest, signal) {
     products: createProductResource(http),
     routes: createRouteResource(http),
     settings: createSettingsResource(http),
+    spreadsheets: createSpreadsheetResource(http),
     users: createUserResource(http),
   };
 }

@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 
 import {EmptyListView} from '../../../components/EmptyListView/EmptyListView';
 import {FloatingActionButton} from '../../../components/FloatingActionButton/FloatingActionButton';
+import {IconAction} from '../../../components/IconAction/IconAction';
 import {PagedList} from '../../../components/PagedList/PagedList';
 import {ScreenContainer} from '../../../components/ScreenContainer/ScreenContainer';
 import {SearchField} from '../../../components/SearchField/SearchField';
@@ -89,7 +90,18 @@ export const OrderGroupsScreen = observer(function OrderGroupsScreen({
           <SelectionFooter selection={selection} canArchive={canArchive} />
         ),
       }
-    : {variant: 'tab', title: groups.title};
+    : {
+        variant: 'tab',
+        title: groups.title,
+        action: canArchive && (
+          <IconAction
+            icon="tray-arrow-up"
+            label={strings.spreadsheets.export.ordersTitle}
+            isDisabled={session.isOffline}
+            onPress={() => navigation.navigate(SCREENS.orderExport)}
+          />
+        ),
+      };
 
   const header = (
     <>

@@ -1,0 +1,3 @@
+export const orderExportSummaryQuery = {
+  readServer: ({api}, range) => api.spreadsheets.summarizeOrderExport(range),
+};
