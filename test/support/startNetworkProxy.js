@@ -70,6 +70,8 @@ export async function startNetworkProxy(targetUrl) {
   const server = http.createServer((request, response) =>
     relayRequest(request, response).catch(() => response.destroy()),
   );
+  // The client closes idle connections. Closing them here could race with a request.
+  server.keepAliveTimeout = 0;
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   // Each method that adds a rule returns a function that lifts it.
@@ -83,6 +85,13 @@ export async function startNetworkProxy(targetUrl) {
 
     respondWithStatus: (pattern, status, count = Infinity) =>
       addRule(pattern, count, () => ({status, headers: [], body: ''})),
+
+    respondWithError: (pattern, status, error) =>
+      addRule(pattern, Infinity, () => ({
+        status,
+        headers: [['content-type', 'application/json']],
+        body: JSON.stringify(error),
+      })),
 
     /** The server handles the request, but the app gets no response. */
     dropResponses: (pattern, count = 1) =>

@@ -9,9 +9,18 @@ export function listRoutableOrders(buyers) {
   return buyers.flatMap(buyer => (buyer.hasLocation ? buyer.orders : []));
 }
 
-function buildStop({buyerId, name, address, lat, lng}, orders) {
-  const itemCount = sumBy(orders, 'itemCount');
-  return {id: buyerId, name, address, lat, lng, orders, itemCount};
+function filterOrders(orders, orderIds) {
+  return orders.filter(order => orderIds.has(order.id));
+}
+
+function buildStops(buyers, orderIds) {
+  return buyers
+    .map(({buyerId, name, address, lat, lng, orders: buyerOrders}) => {
+      const orders = filterOrders(buyerOrders, orderIds);
+      const itemCount = sumBy(orders, order => order.itemCount);
+      return {id: buyerId, name, address, lat, lng, orders, itemCount};
+    })
+    .filter(stop => stop.orders.length > 0);
 }
 
 /** The orders that can be planned, by buyer, and which of them are selected. */
@@ -35,23 +44,17 @@ export const OrderSelectionStore = types
 
     /** @returns {boolean | 'mixed'} */
     getCheckedState(orders) {
-      if (!orders.some(self.isOrderSelected)) {
-        return false;
-      }
-      return orders.every(self.isOrderSelected) || 'mixed';
+      const selectedCount = filterOrders(orders, self.selectedOrderIds).length;
+      return selectedCount > 0 && (selectedCount === orders.length || 'mixed');
     },
 
-    isBuyerSelected(buyer) {
-      return buyer.orders.some(self.isOrderSelected);
+    countSelectedBuyers(buyers) {
+      return buildStops(buyers, self.selectedOrderIds).length;
     },
 
     /** One stop for each buyer with a selected order. Its `id` is the buyer's. */
     get stops() {
-      return self.buyers
-        .filter(self.isBuyerSelected)
-        .map(buyer =>
-          buildStop(buyer, buyer.orders.filter(self.isOrderSelected)),
-        );
+      return buildStops(self.buyers, self.selectedOrderIds);
     },
   }))
   .actions(self => ({
@@ -80,9 +83,10 @@ export const OrderSelectionStore = types
     markOrdersUnavailable(orderIds) {
       const orderIdSet = new Set(orderIds);
       const orders = self.stops.flatMap(stop =>
-        stop.orders
-          .filter(order => orderIdSet.has(order.id))
-          .map(order => ({...order, buyerName: stop.name})),
+        filterOrders(stop.orders, orderIdSet).map(order => ({
+          ...order,
+          buyerName: stop.name,
+        })),
       );
       self.setOrdersSelected(orders, false);
       self.unavailableOrders = [...self.unavailableOrders, ...orders];

@@ -100,14 +100,20 @@ export const PlanDraftStore = types
     },
   }))
   .actions(self => {
-    /** Gives each route the current state of its stops, without the deselected ones. */
-    function refreshRoutes() {
+    /** Returns each route's stops in their current state, without the deselected ones. */
+    function listSelectedSequences() {
       const stopsById = keyBy(self.selection.stops, 'id');
-      for (const route of self.routes) {
-        route.setStops(
-          route.stops.map(stop => stopsById[stop.id]).filter(Boolean),
-        );
-      }
+      return self.routes.map(route =>
+        route.stops.map(stop => stopsById[stop.id]).filter(Boolean),
+      );
+    }
+
+    function setSequences(sequences) {
+      self.routes.forEach((route, index) => route.setStops(sequences[index]));
+    }
+
+    function refreshRoutes() {
+      setSequences(listSelectedSequences());
     }
 
     function resetRoutes(drivers) {
@@ -168,14 +174,15 @@ export const PlanDraftStore = types
 
       /** Keeps each sequence, and appends a new stop to the nearest route with room. */
       applySelection() {
-        refreshRoutes();
+        const sequences = listSelectedSequences();
         for (const stop of self.unassignedStops) {
-          const route = minBy(
-            self.routes.filter(({isFull}) => !isFull),
-            ({stops}) => calculateNearestDistanceM(stop, stops),
+          const nearestSequence = minBy(
+            sequences.filter(stops => stops.length < routeStopCount),
+            stops => calculateNearestDistanceM(stop, stops),
           );
-          route.setStops([...route.stops, stop]);
+          nearestSequence.push(stop);
         }
+        setSequences(sequences);
       },
 
       /** Resolves with whether the routes now hold a new split of the selection. */

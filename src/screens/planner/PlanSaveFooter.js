@@ -10,14 +10,14 @@ import {UnavailableOrdersBanner} from './UnavailableOrdersBanner';
 
 const {save} = strings.planner;
 
-function SaveFailureBanner({draft, planSave: {error, loadLatestRoute}}) {
-  const canLoadLatest = draft.editedRoute && error.code === 'version_conflict';
+function SaveFailureBanner({planSave}) {
+  const {error, hasNewerVersion, loadLatestRoute} = planSave;
   return (
     <AlertBanner
       tone="error"
       title={strings.common.forms.saveFailedTitle}
       message={describeError(error, save.errors)}
-      actionLabel={canLoadLatest && save.loadLatest}
+      actionLabel={hasNewerVersion && save.loadLatest}
       onAction={loadLatestRoute}
     />
   );
@@ -38,7 +38,7 @@ export const PlanSaveFooter = observer(function PlanSaveFooter({
     <ActionFooter>
       <UnavailableOrdersBanner selection={draft.selection} />
       {planSave.error && !isOffline && (
-        <SaveFailureBanner draft={draft} planSave={planSave} />
+        <SaveFailureBanner planSave={planSave} />
       )}
       <ThemedButton
         icon="check"

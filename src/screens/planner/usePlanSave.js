@@ -13,7 +13,7 @@ const {save} = strings.planner;
 
 /**
  * Saves `draft` and then leaves the planner. A failure keeps the plan.
- * `mayBeStored` is true from sending until the server refuses the plan.
+ * `mayBeStored` is true while the server's answer to the plan is unknown.
  */
 export function usePlanSave(draft, input) {
   const navigation = useNavigation();
@@ -35,9 +35,7 @@ export function usePlanSave(draft, input) {
     changedResources: ['routes', 'orders'],
     onSuccess: setResult,
     onError(failure) {
-      if (failure.status >= 400 && failure.status < 500) {
-        setMayBeStored(false);
-      }
+      setMayBeStored(failure.isUnreachable === true);
       if (failure.code === 'order_not_routable') {
         draft.removeUnavailableOrders(failure.details.orderIds);
       } else {
@@ -80,6 +78,7 @@ export function usePlanSave(draft, input) {
     unsavedChangesDialog,
     mayBeStored,
     error,
+    hasNewerVersion: input.data.route?.version > draft.editedRoute?.version,
     loadLatestRoute() {
       setError(null);
       draft.setInput(input.data);

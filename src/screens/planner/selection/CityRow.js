@@ -10,7 +10,7 @@ export const CityRow = observer(function CityRow({row, selection}) {
   const {colors} = useAppTheme();
   const orders = listRoutableOrders(row.buyers);
   const stopCount = row.buyers.filter(buyer => buyer.hasLocation).length;
-  const selectedCount = row.buyers.filter(selection.isBuyerSelected).length;
+  const selectedCount = selection.countSelectedBuyers(row.buyers);
 
   return (
     <CheckboxField
