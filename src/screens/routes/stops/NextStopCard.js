@@ -1,5 +1,4 @@
 import {observer} from 'mobx-react-lite';
-import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {ButtonRow} from '../../../components/ButtonRow/ButtonRow';
@@ -17,25 +16,9 @@ import {useSession} from '../../../hooks/useSession';
 import {useStopActions} from '../useStopActions';
 import {useStopNavigation} from '../useStopNavigation';
 import {StopFacts, StopLine} from './StopFacts';
+import {useIsStopNew} from './useIsStopNew';
 
 const text = strings.routes.stop;
-const DOUBLE_TAP_INTERVAL_MS = 600;
-
-/**
- * True just after `stopId` changes. The next stop takes the place of a delivered
- * one, where the second tap of a double tap would deliver it too.
- */
-function useIsStopNew(stopId) {
-  const [settledStopId, setSettledStopId] = useState(stopId);
-  useEffect(() => {
-    const timerId = setTimeout(
-      () => setSettledStopId(stopId),
-      DOUBLE_TAP_INTERVAL_MS,
-    );
-    return () => clearTimeout(timerId);
-  }, [stopId]);
-  return stopId !== settledStopId;
-}
 
 export const NextStopCard = observer(function NextStopCard({
   store,
