@@ -27,10 +27,14 @@ export async function testControlEndpoints(server) {
   });
 
   server.post('/dev/reset', PUBLIC_ENDPOINT, async () => {
-    await database.execute(sql`
+    // TRUNCATE can deadlock with a request that the previous test left running;
+    // runTransaction then retries.
+    await database.runTransaction(transaction =>
+      transaction.execute(sql`
       TRUNCATE users, buyers, products, sign_in_failures, org_settings, order_counter CASCADE;
       INSERT INTO org_settings DEFAULT VALUES;
-      INSERT INTO order_counter DEFAULT VALUES`);
+      INSERT INTO order_counter DEFAULT VALUES`),
+    );
     clock.advance(Date.now() - clock.now());
     return {};
   });
