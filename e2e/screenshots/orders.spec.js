@@ -38,7 +38,6 @@ test('groups', async ({page, signIn, captureScreenshot}) => {
     .first()
     .scrollIntoViewIfNeeded();
   await captureScreenshot('orders-selection');
-  await page.getByRole('checkbox', {name: 'Routed'}).last().click();
   await pressButton(page, /^Archive \(/);
   await openGroup(page, 'Archived');
   await captureScreenshot('orders-archived');

@@ -1,6 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import fc from 'fast-check';
-import times from 'lodash/times';
 
 import {FIELD_LIMITS} from '../../src/constants/fieldLimits';
 import {
@@ -15,6 +14,7 @@ import {
   addCatalog,
   addCatalogAndOrder,
   addOrderEditor,
+  addRecords,
   launchNewOrder,
   launchOrderEdit,
   listStoredQuantities,
@@ -22,10 +22,6 @@ import {
 } from './orderSteps';
 
 const SEED = 20270114;
-
-function addProducts(prices) {
-  return Promise.all(prices.map(priceCents => addProduct({priceCents})));
-}
 
 test('a user with only orders.edit completes an order, with no Buyers or Products tab', async () => {
   await addCatalog();
@@ -112,7 +108,9 @@ describe('amounts', () => {
       seed: SEED,
       numRuns: orderLineCount,
     });
-    const products = await addProducts(prices);
+    const products = await addRecords(orderLineCount, index =>
+      addProduct({priceCents: prices[index]}),
+    );
     const anyLines = fc.uniqueArray(
       fc.record({
         product: fc.constantFrom(...products),
@@ -204,8 +202,8 @@ describe('amounts', () => {
 });
 
 test('changing one quantity of a 200-line order renders only that line and the total', async () => {
-  const products = await addProducts(
-    times(FIELD_LIMITS.orderLineCount, () => 100),
+  const products = await addRecords(FIELD_LIMITS.orderLineCount, () =>
+    addProduct({priceCents: 100}),
   );
   await launchOrderEdit(
     await addOrder({

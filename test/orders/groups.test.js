@@ -1,5 +1,4 @@
 import {screen, userEvent} from '@testing-library/react-native';
-import times from 'lodash/times';
 
 import {addUser, backend} from '../support/backend';
 import {
@@ -19,6 +18,7 @@ import {launchAppAs, restartApp, waitForFirstSync} from '../support/launchApp';
 import {
   addCatalogAndOrder,
   addOrderEditor,
+  addRecords,
   deliverOrders,
   findOrderRow,
   openOrder,
@@ -118,8 +118,8 @@ describe('selection', () => {
   test('Select delivered includes the orders beyond the loaded page', async () => {
     const {buyer, flour} = await addCatalogAndOrder();
     const lines = [{productId: flour.id, quantity: 1}];
-    const orders = await Promise.all(
-      times(205, () => addOrder({buyerId: buyer.id, lines})),
+    const orders = await addRecords(205, () =>
+      addOrder({buyerId: buyer.id, lines}),
     );
     const {
       id,

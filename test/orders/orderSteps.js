@@ -41,6 +41,15 @@ export async function addCatalogAndOrder(fields) {
   return {buyer, flour, oil, order};
 }
 
+/** Adds `count` records one at a time, so that none times out waiting for a database connection. */
+export async function addRecords(count, addRecord) {
+  const records = [];
+  for (let index = 0; index < count; index += 1) {
+    records.push(await addRecord(index));
+  }
+  return records;
+}
+
 export async function deliverOrders(orders) {
   for (const {id} of orders) {
     await backend.admin.api.post(`/orders/${id}/deliver`);

@@ -1,5 +1,6 @@
 import keyBy from 'lodash/keyBy';
 import pick from 'lodash/pick';
+import sortBy from 'lodash/sortBy';
 
 // A form line has the fields of a stored line that the form shows.
 const SNAPSHOT_FIELDS = [
@@ -36,16 +37,15 @@ export function setLineQuantity(lines, snapshot, quantity) {
     : [...lines, createLine(snapshot, quantity)];
 }
 
-/** Returns the quantities by which `lines` exceed `storedLines`. */
-export function listAddedLines(lines, storedLines) {
-  const storedByProductId = keyBy(storedLines, 'productId');
+/** Returns the quantities by which `lines` exceed every line of their product in `baseLines`. */
+export function listAddedLines(lines, baseLines) {
+  // `keyBy` keeps the last line of a product, which the sort makes its largest.
+  const baseByProductId = keyBy(sortBy(baseLines, 'quantity'), 'productId');
   return lines
-    .map(line =>
-      createLine(
-        line,
-        line.quantity - (storedByProductId[line.productId]?.quantity ?? 0),
-      ),
-    )
+    .map(line => {
+      const baseQuantity = baseByProductId[line.productId]?.quantity ?? 0;
+      return createLine(line, line.quantity - baseQuantity);
+    })
     .filter(line => line.quantity > 0);
 }
 

@@ -33,6 +33,12 @@ describe('listAddedLines', () => {
     ]);
   });
 
+  test('does not count a quantity that someone else lowered as an addition', () => {
+    const loadedAndStoredLines = [flour, {...flour, quantity: 1}];
+
+    expect(listAddedLines([flour], loadedAndStoredLines)).toEqual([]);
+  });
+
   test('ignores unchanged and lowered quantities', () => {
     expect(
       listAddedLines([{...flour, quantity: 1}, oil], [flour, oil]),

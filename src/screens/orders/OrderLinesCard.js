@@ -27,7 +27,7 @@ export const OrderLinesCard = observer(function OrderLinesCard({order}) {
             accessible
             hasDivider={index > 0}
             title={line.productName}
-            titleLines={2}
+            titleLines={0}
             support={view.lineDetails(
               line.productCode,
               line.quantity,

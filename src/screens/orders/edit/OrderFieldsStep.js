@@ -20,10 +20,13 @@ export function OrderFieldsStep({title, source, orderForm}) {
   const scrollRef = useRef(null);
   // Renders on input only while a refusal shows, because its action depends on the values.
   useWatch({control: form.control, disabled: !saveError});
-  const {message = recordForm.saveErrorMessage, ...errorAction} =
-    (saveError &&
-      describeRefusal(saveError, form.getValues(), refusalHandlers)) ??
-    {};
+  const input = {
+    values: form.getValues(),
+    loadedLines: source.order?.lines ?? [],
+  };
+  const refusal =
+    saveError && describeRefusal(saveError, input, refusalHandlers);
+  const {message = recordForm.saveErrorMessage, ...errorAction} = refusal ?? {};
 
   return (
     <FormScreen

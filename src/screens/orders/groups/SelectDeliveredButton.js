@@ -17,7 +17,7 @@ export const SelectDeliveredButton = observer(function SelectDeliveredButton({
     sendRequest: api => listDeliveredOrders(api, q),
     onSuccess(orders) {
       if (orders.length > 0) {
-        selection.replaceOrders(orders);
+        selection.addOrders(orders);
       } else {
         showToast({
           type: 'info',

@@ -1,5 +1,6 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import keyBy from 'lodash/keyBy';
+import unionBy from 'lodash/unionBy';
 import xorBy from 'lodash/xorBy';
 import {useCallback, useLayoutEffect, useState} from 'react';
 import {BackHandler, Platform} from 'react-native';
@@ -48,8 +49,10 @@ export function useOrderSelection(listedOrders) {
     toggleOrder: order =>
       setSelectedOrders(current => xorBy(current, [order], 'id')),
     /** Does nothing once selection mode has ended. */
-    replaceOrders: nextOrders =>
-      setSelectedOrders(current => current && nextOrders),
+    addOrders: addedOrders =>
+      setSelectedOrders(
+        current => current && unionBy(addedOrders, current, 'id'),
+      ),
     endSelection: () => setSelectedOrders(null),
   };
 }
