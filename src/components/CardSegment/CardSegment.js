@@ -28,15 +28,16 @@ export function CardSegment({isFirst, isLast, style, children}) {
 
 const styles = StyleSheet.create({
   segment: {borderLeftWidth: 1, borderRightWidth: 1, overflow: 'hidden'},
+  // The margins cancel the borders: rows one point apart leave gaps in FlashList.
   first: {
     borderTopWidth: 1,
-    // Cancels the border's height: rows one point apart leave gaps in FlashList.
-    marginBottom: -1,
+    marginTop: -1,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
   last: {
     borderBottomWidth: 1,
+    marginBottom: -1,
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
