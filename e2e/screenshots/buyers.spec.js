@@ -181,7 +181,7 @@ test('capture fixes', async ({page, device, signIn, captureScreenshot}) => {
   await pressButton(page, 'Save location');
   await captureScreenshot('buyers-capture-far');
   await pressButton(page, 'Move location');
-  await waitForText(page, 'Location saved');
+  await waitForText(page, /^±8 m, captured by/);
   await captureScreenshot('buyers-capture-saved');
 });
 
