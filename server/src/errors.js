@@ -16,8 +16,12 @@ export function createValidationError(fields) {
   return new ApiError(400, 'validation_failed', message, {fields});
 }
 
-export function createNotFoundError(resourceName, id) {
-  return new ApiError(404, 'not_found', `No ${resourceName} has id ${id}`);
+/** Returns `record`, the result of looking up `id`, or throws `not_found` if it is falsy. */
+export function requireRecord(record, resourceName, id) {
+  if (!record) {
+    throw new ApiError(404, 'not_found', `No ${resourceName} has id ${id}`);
+  }
+  return record;
 }
 
 export function createInvalidAccessTokenError() {

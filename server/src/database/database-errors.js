@@ -1,3 +1,5 @@
+import {ApiError} from '../errors.js';
+
 const DEADLOCK_DETECTED = '40P01';
 const FOREIGN_KEY_VIOLATION = '23503';
 const UNIQUE_VIOLATION = '23505';
@@ -20,6 +22,15 @@ const LOST_CONNECTION_MESSAGE =
 
 export function isUniqueViolation(error, indexName) {
   return error.code === UNIQUE_VIOLATION && error.constraint === indexName;
+}
+
+/** Returns a rejection handler that turns a violation of `indexName` into a 409. */
+export function createConflictMapper(indexName, code, message) {
+  return error => {
+    throw isUniqueViolation(error, indexName)
+      ? new ApiError(409, code, message)
+      : error;
+  };
 }
 
 export function isDeadlock(error) {

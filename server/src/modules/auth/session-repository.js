@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import {insertRow} from '../../database/rows.js';
 import {USER_COLUMNS} from '../users/repository.js';
 
 function buildExpiryCondition(now) {
@@ -7,12 +8,12 @@ function buildExpiryCondition(now) {
     OR sessions.created_at <= ${now}::timestamptz - interval '180 days')`;
 }
 
-export async function insertSession(executor, {userId, createdAt}) {
-  const {id} = await executor.queryRow(sql`
-    INSERT INTO sessions (user_id, created_at, refreshed_at)
-    VALUES (${userId}, ${createdAt}, ${createdAt})
-    RETURNING id`);
-  return id;
+export function insertSession(executor, {userId, createdAt}) {
+  return insertRow(executor, 'sessions', {
+    userId,
+    createdAt,
+    refreshedAt: createdAt,
+  });
 }
 
 export function findSessionUser(executor, sessionId) {

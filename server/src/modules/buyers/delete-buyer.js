@@ -1,12 +1,10 @@
-import {ApiError, createNotFoundError} from '../../errors.js';
+import {ApiError, requireRecord} from '../../errors.js';
 import {findBuyer, lockBuyer, updateBuyer} from './repository.js';
 
 /** Keeps the row, for the change feed, archived orders and past routes. */
 export function deleteBuyer({database, clock}, id) {
   return database.runTransaction(async transaction => {
-    if (!(await lockBuyer(transaction, id))) {
-      throw createNotFoundError('buyer', id);
-    }
+    requireRecord(await lockBuyer(transaction, id), 'buyer', id);
     // A separate statement, so that it sees the orders that the lock waited for.
     const buyer = await findBuyer(transaction, id);
     if (buyer?.hasOpenOrders) {

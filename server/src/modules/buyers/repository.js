@@ -1,11 +1,7 @@
 import sql from 'sql-template-tag';
-import {isUniqueViolation} from '../../database/database-errors.js';
-import {
-  buildAssignments,
-  buildInsertValues,
-} from '../../database/sql-fragments.js';
-import {ApiError} from '../../errors.js';
-import {listChanges, lockChangeFeed} from '../change-feeds/repository.js';
+import {createConflictMapper} from '../../database/database-errors.js';
+import {insertRow, updateRow} from '../../database/rows.js';
+import {listChanges, lockFeedRow} from '../change-feeds/repository.js';
 
 export const BUYER_TABLE = {
   tableName: 'buyers',
@@ -16,11 +12,11 @@ export const BUYER_TABLE = {
       AS location_captured_by_name`,
 };
 
-function mapCodeConflict(error) {
-  throw isUniqueViolation(error, 'buyers_buyer_code_key')
-    ? new ApiError(409, 'buyer_code_in_use', 'Another buyer has this buyerCode')
-    : error;
-}
+const mapCodeConflict = createConflictMapper(
+  'buyers_buyer_code_key',
+  'buyer_code_in_use',
+  'Another buyer has this buyerCode',
+);
 
 export function findBuyer(executor, id) {
   return executor.queryRow(sql`
@@ -29,28 +25,23 @@ export function findBuyer(executor, id) {
     FROM buyers WHERE id = ${id} AND deleted_at IS NULL`);
 }
 
-/** Locks a buyer, deleted or not, after the orders being saved for it have committed. */
-export async function lockBuyer(transaction, id) {
-  await lockChangeFeed(transaction, BUYER_TABLE.tableName);
-  return transaction.queryRow(
-    sql`SELECT * FROM buyers WHERE id = ${id} FOR UPDATE`,
-  );
+export function lockBuyer(transaction, id) {
+  return lockFeedRow(transaction, 'buyers', id);
 }
 
-export async function insertBuyer(executor, buyer) {
-  const {id} = await executor
-    .queryRow(sql`INSERT INTO buyers ${buildInsertValues(buyer)} RETURNING id`)
-    .catch(mapCodeConflict);
-  return id;
+export function insertBuyer(executor, buyer) {
+  return insertRow(executor, 'buyers', buyer).catch(mapCodeConflict);
 }
 
 /** Does nothing to a deleted buyer. */
 export function updateBuyer(executor, id, changes) {
-  return executor
-    .execute(
-      sql`UPDATE buyers SET ${buildAssignments(changes)} WHERE id = ${id} AND deleted_at IS NULL`,
-    )
-    .catch(mapCodeConflict);
+  return updateRow(
+    executor,
+    'buyers',
+    id,
+    changes,
+    sql`deleted_at IS NULL`,
+  ).catch(mapCodeConflict);
 }
 
 export function countBuyers(executor) {

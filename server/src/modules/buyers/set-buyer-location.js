@@ -1,9 +1,5 @@
 import {checkCoordinates} from '../../check-coordinates.js';
-import {
-  ApiError,
-  createNotFoundError,
-  createValidationError,
-} from '../../errors.js';
+import {ApiError, createValidationError, requireRecord} from '../../errors.js';
 import {buildCapturedLocation, buildEnteredLocation} from './build-location.js';
 import {getBuyer} from './get-buyer.js';
 import {lockBuyer, updateBuyer} from './repository.js';
@@ -51,9 +47,7 @@ export function setBuyerLocation({database, clock}, id, input, user) {
 
   return database.runTransaction(async transaction => {
     const buyer = await lockBuyer(transaction, id);
-    if (!buyer || buyer.deletedAt) {
-      throw createNotFoundError('buyer', id);
-    }
+    requireRecord(buyer && !buyer.deletedAt, 'buyer', id);
     if (!isStoredCapture(buyer, location)) {
       checkNotSuperseded(buyer, location);
       await updateBuyer(transaction, id, location);

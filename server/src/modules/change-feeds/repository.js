@@ -11,6 +11,14 @@ export function lockChangeFeed(transaction, tableName) {
   );
 }
 
+/** Locks a row, deleted or not, after the orders being saved with it have committed. */
+export async function lockFeedRow(transaction, tableName, id) {
+  await lockChangeFeed(transaction, tableName);
+  return transaction.queryRow(
+    sql`SELECT * FROM ${quoteIdentifier(tableName)} WHERE id = ${id} FOR UPDATE`,
+  );
+}
+
 function toChange(row) {
   return row.isDeleted ? {id: row.id, isDeleted: true} : row;
 }

@@ -1,4 +1,4 @@
-import {ApiError, createNotFoundError} from '../../errors.js';
+import {ApiError, requireRecord} from '../../errors.js';
 import {findOrder} from '../orders/repository.js';
 import {deliverOrders, undoDeliveries} from './change-delivery.js';
 import {findOrderMembership} from './repository.js';
@@ -13,10 +13,11 @@ function createNotRoutedError(orderId) {
 }
 
 async function readRouteId(database, orderId) {
-  const order = await findOrderMembership(database, orderId);
-  if (!order) {
-    throw createNotFoundError('order', orderId);
-  }
+  const order = requireRecord(
+    await findOrderMembership(database, orderId),
+    'order',
+    orderId,
+  );
   if (!order.routeId) {
     throw createNotRoutedError(orderId);
   }

@@ -1,6 +1,6 @@
 import {ApiError} from '../../errors.js';
 import {hasPermission} from '../../permissions.js';
-import {lockRouteOrders} from '../routes/order-repository.js';
+import {lockOrders} from '../orders/write-repository.js';
 import {readRoute} from '../routes/read-route.js';
 import {lockRoute} from '../routes/repository.js';
 import {updateRouteStatus} from './update-route-status.js';
@@ -22,7 +22,7 @@ function checkRouteDriver(route, user) {
 export function runDriverAction({database, clock}, user, routeId, action) {
   return database.runTransaction(async transaction => {
     await lockRoute(transaction, routeId);
-    await lockRouteOrders(transaction, {routeId});
+    await lockOrders(transaction, {routeId});
     const route = await readRoute(transaction, routeId);
     checkRouteDriver(route, user);
 

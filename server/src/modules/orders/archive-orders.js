@@ -6,7 +6,7 @@ import {archiveDeliveredOrders, lockOrders} from './write-repository.js';
  */
 export function archiveOrders({database, clock}, ids, user) {
   return database.runTransaction(async transaction => {
-    const orders = await lockOrders(transaction, ids);
+    const orders = await lockOrders(transaction, {orderIds: ids});
     await archiveDeliveredOrders(transaction, ids, {
       archivedBy: user.id,
       archivedAt: clock.now(),

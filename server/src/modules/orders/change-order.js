@@ -13,7 +13,7 @@ function getEditableValues(order) {
 
 export function changeOrder({database}, id, input) {
   return database.runTransaction(async transaction => {
-    await lockOrders(transaction, [id]);
+    await lockOrders(transaction, {orderIds: [id]});
     // A separate statement, so that it sees the lines that the lock waited for.
     const order = await getOrder(transaction, id);
     checkEditable(order);

@@ -4,7 +4,7 @@ import {deleteOrderRow, lockOrders} from './write-repository.js';
 /** An unknown id succeeds: it cannot be told from a repeated delete. */
 export function deleteUnroutedOrder({database}, id) {
   return database.runTransaction(async transaction => {
-    const [order] = await lockOrders(transaction, [id]);
+    const [order] = await lockOrders(transaction, {orderIds: [id]});
     if (order) {
       checkEditable(order);
       await deleteOrderRow(transaction, id);

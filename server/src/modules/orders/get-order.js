@@ -1,10 +1,6 @@
-import {createNotFoundError} from '../../errors.js';
+import {requireRecord} from '../../errors.js';
 import {findOrder} from './repository.js';
 
 export async function getOrder(executor, id) {
-  const order = await findOrder(executor, id);
-  if (!order) {
-    throw createNotFoundError('order', id);
-  }
-  return order;
+  return requireRecord(await findOrder(executor, id), 'order', id);
 }

@@ -13,14 +13,18 @@ import {
 
 const Quantity = Type.Integer({minimum: 1, maximum: FIELD_LIMITS.quantity});
 
-const OrderLine = Type.Object({
-  id: Uuid,
-  orderId: Uuid,
+export const UnpricedLine = Type.Object({
   productId: Uuid,
   productCode: Type.String(),
   productName: Type.String(),
   unit: Type.String(),
   quantity: Quantity,
+});
+
+const OrderLine = Type.Object({
+  id: Uuid,
+  orderId: Uuid,
+  ...UnpricedLine.properties,
   unitPriceCents: Type.Integer(),
   lineCents: Type.Integer(),
 });

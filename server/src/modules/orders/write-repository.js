@@ -7,11 +7,15 @@ import {
 // An order and its lines are always written by one statement, because the
 // triggers that compare them with its totals run at the end of each statement.
 
-/** Locks in id order, as every writer of orders does, to rule out deadlocks. */
-export function lockOrders(transaction, ids) {
-  return transaction.queryRows(
-    sql`SELECT id, status FROM orders WHERE id = ANY (${ids}) ORDER BY id FOR UPDATE`,
-  );
+/**
+ * Locks the orders of `routeId` and those in `orderIds`. Call it once per
+ * transaction: locking by id in one statement is what rules out deadlocks.
+ */
+export function lockOrders(transaction, {routeId = null, orderIds = []}) {
+  return transaction.queryRows(sql`
+    SELECT id, order_number, status, buyer_id, route_id FROM orders
+    WHERE route_id = ${routeId} OR id = ANY (${orderIds})
+    ORDER BY id FOR UPDATE`);
 }
 
 /** Reads a buyer and blocks its deletion until the transaction ends. */

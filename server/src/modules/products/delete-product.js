@@ -1,12 +1,10 @@
-import {createNotFoundError} from '../../errors.js';
+import {requireRecord} from '../../errors.js';
 import {findProduct, lockProduct, updateProduct} from './repository.js';
 
 /** Deactivates a product that has order lines, and marks any other as deleted. */
 export function deleteProduct({database, clock}, id) {
   return database.runTransaction(async transaction => {
-    if (!(await lockProduct(transaction, id))) {
-      throw createNotFoundError('product', id);
-    }
+    requireRecord(await lockProduct(transaction, id), 'product', id);
     // A separate statement, so that it sees the orders that the lock waited for.
     const product = await findProduct(transaction, id);
     if (product?.hasOrderLines) {

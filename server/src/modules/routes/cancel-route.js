@@ -1,5 +1,6 @@
+import {lockOrders} from '../orders/write-repository.js';
 import {checkRouteEditable} from './check-route-editable.js';
-import {lockRouteOrders, releaseOrders} from './order-repository.js';
+import {releaseOrders} from './order-repository.js';
 import {readRoute} from './read-route.js';
 import {deleteRoute, lockRoute} from './repository.js';
 
@@ -9,7 +10,7 @@ export function cancelRoute({database}, id) {
       return;
     }
     checkRouteEditable(await readRoute(transaction, id));
-    await lockRouteOrders(transaction, {routeId: id});
+    await lockOrders(transaction, {routeId: id});
     await releaseOrders(transaction, id);
     await deleteRoute(transaction, id);
   });

@@ -1,10 +1,8 @@
 // A plan is the body that describes one route: {date, driverId, stops: [{buyerId, orderIds}]}.
 import {ApiError, createValidationError} from '../../errors.js';
+import {lockOrders} from '../orders/write-repository.js';
 import {lockDriver} from './driver-repository.js';
-import {
-  findBuyersWithoutLocation,
-  lockRouteOrders,
-} from './order-repository.js';
+import {findBuyersWithoutLocation} from './order-repository.js';
 
 export function getOrderIds(stops) {
   return stops.flatMap(stop => stop.orderIds);
@@ -80,7 +78,7 @@ async function checkBuyerLocations(transaction, stops) {
  * @param {?string} routeId The route being edited, whose own orders are routable.
  */
 export async function lockRoutableOrders(transaction, stops, routeId = null) {
-  const orders = await lockRouteOrders(transaction, {
+  const orders = await lockOrders(transaction, {
     routeId,
     orderIds: getOrderIds(stops),
   });

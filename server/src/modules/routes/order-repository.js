@@ -15,17 +15,6 @@ export function findRoutableBuyers(executor, {includeAmounts}) {
     ORDER BY normalize_search_text(city), search_name, buyers.id`);
 }
 
-/**
- * Locks the orders of `routeId` and those in `orderIds`. Call it once per
- * transaction: locking by id in one statement is what rules out deadlocks.
- */
-export function lockRouteOrders(transaction, {routeId = null, orderIds = []}) {
-  return transaction.queryRows(sql`
-    SELECT id, order_number, buyer_id, route_id FROM orders
-    WHERE route_id = ${routeId} OR id = ANY (${orderIds})
-    ORDER BY id FOR UPDATE`);
-}
-
 export function findBuyersWithoutLocation(executor, buyerIds) {
   return executor.queryRows(sql`
     SELECT id, name FROM buyers WHERE id = ANY (${buyerIds}) AND lat IS NULL

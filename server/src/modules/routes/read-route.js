@@ -1,4 +1,4 @@
-import {createNotFoundError} from '../../errors.js';
+import {requireRecord} from '../../errors.js';
 import {buildRoute} from './build-route.js';
 import {findRouteRows} from './read-repository.js';
 
@@ -8,8 +8,5 @@ export async function readRoutes(executor, ids) {
 
 export async function readRoute(executor, id) {
   const [route] = await readRoutes(executor, [id]);
-  if (!route) {
-    throw createNotFoundError('route', id);
-  }
-  return route;
+  return requireRecord(route, 'route', id);
 }

@@ -1,21 +1,15 @@
 import sql from 'sql-template-tag';
-import {
-  buildAssignments,
-  buildInsertValues,
-} from '../../database/sql-fragments.js';
+import {insertRow, updateRow} from '../../database/rows.js';
 
-/** Locks a route. Call it before `lockRouteOrders`: the reverse order deadlocks. */
+/** Locks a route. Call it before `lockOrders`: the reverse order deadlocks. */
 export function lockRoute(transaction, id) {
   return transaction.queryRow(
     sql`SELECT id FROM routes WHERE id = ${id} FOR UPDATE`,
   );
 }
 
-export async function insertRoute(transaction, route) {
-  const {id} = await transaction.queryRow(
-    sql`INSERT INTO routes ${buildInsertValues(route)} RETURNING id`,
-  );
-  return id;
+export function insertRoute(transaction, route) {
+  return insertRow(transaction, 'routes', route);
 }
 
 export async function findRouteIdsByOrigin(executor, origin) {
@@ -26,9 +20,7 @@ export async function findRouteIdsByOrigin(executor, origin) {
 }
 
 export function updateRoute(transaction, id, changes) {
-  return transaction.execute(
-    sql`UPDATE routes SET ${buildAssignments(changes)} WHERE id = ${id}`,
-  );
+  return updateRow(transaction, 'routes', id, changes);
 }
 
 export function deleteRoute(transaction, id) {

@@ -8,6 +8,7 @@ import {
   StringEnum,
   Uuid,
 } from '../../http/schema-types.js';
+import {UnpricedLine} from '../orders/schemas.js';
 
 export const FAILURE_REASONS = ['closed', 'refused', 'no_access', 'other'];
 
@@ -27,15 +28,7 @@ const StopOrder = Type.Object({
   notes: Nullable(Type.String()),
   itemCount: Type.Integer(),
   deliveredAt: Nullable(DateTime),
-  lines: Type.Array(
-    Type.Object({
-      productId: Uuid,
-      productCode: Type.String(),
-      productName: Type.String(),
-      unit: Type.String(),
-      quantity: Type.Integer(),
-    }),
-  ),
+  lines: Type.Array(UnpricedLine),
 });
 
 export const RouteStop = Type.Object(

@@ -2,7 +2,7 @@ import {insertOnce} from '../../database/insert-once.js';
 import {generateTemporaryPassword} from '../auth/temporary-passwords.js';
 import {deleteAllFailureCounters} from '../auth/throttle-repository.js';
 import {insertUser} from './repository.js';
-import {rethrowUsernameConflict, toUserColumns} from './user-input.js';
+import {toUserColumns} from './user-input.js';
 import {getUser} from './user-records.js';
 
 /**
@@ -22,7 +22,7 @@ export async function addUser({database, clock}, input, origin = {}) {
         ...columns,
         ...origin,
         createdAt,
-      }).catch(rethrowUsernameConflict),
+      }),
     );
     const user = await getUser(transaction, id);
     if (isReplay) {

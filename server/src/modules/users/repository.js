@@ -1,10 +1,10 @@
 import sql from 'sql-template-tag';
-import {isForeignKeyViolation} from '../../database/database-errors.js';
 import {
-  buildAssignments,
-  buildInsertValues,
-  buildWordsCondition,
-} from '../../database/sql-fragments.js';
+  createConflictMapper,
+  isForeignKeyViolation,
+} from '../../database/database-errors.js';
+import {insertRow, updateRow} from '../../database/rows.js';
+import {buildWordsCondition} from '../../database/sql-fragments.js';
 import {lockChangeFeed} from '../change-feeds/repository.js';
 
 /** The columns that may leave the server. The password hash is not one of them. */
@@ -70,17 +70,18 @@ export function lockCredentials(transaction, username) {
   );
 }
 
-export async function insertUser(executor, user) {
-  const {id} = await executor.queryRow(
-    sql`INSERT INTO users ${buildInsertValues(user)} RETURNING id`,
-  );
-  return id;
+const mapUsernameConflict = createConflictMapper(
+  'users_username_key',
+  'username_in_use',
+  'Another user has this username',
+);
+
+export function insertUser(executor, user) {
+  return insertRow(executor, 'users', user).catch(mapUsernameConflict);
 }
 
 export function updateUser(executor, id, changes) {
-  return executor.execute(
-    sql`UPDATE users SET ${buildAssignments(changes)} WHERE id = ${id}`,
-  );
+  return updateRow(executor, 'users', id, changes).catch(mapUsernameConflict);
 }
 
 /**

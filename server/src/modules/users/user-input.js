@@ -1,5 +1,4 @@
-import {isUniqueViolation} from '../../database/database-errors.js';
-import {ApiError, createValidationError} from '../../errors.js';
+import {createValidationError} from '../../errors.js';
 import {compileValidator} from '../../http/validation.js';
 import {expandPermissions} from '../../permissions.js';
 import {trimTextFields} from '../../trim-text-fields.js';
@@ -33,11 +32,4 @@ export function toUserColumns(input, storedUser = {permissions: []}) {
     ...columns,
     permissions: getStoredPermissions({...storedUser, ...columns}),
   };
-}
-
-/** A rejection handler for a statement that writes a username. */
-export function rethrowUsernameConflict(error) {
-  throw isUniqueViolation(error, 'users_username_key')
-    ? new ApiError(409, 'username_in_use', 'Another user has this username')
-    : error;
 }

@@ -1,5 +1,5 @@
 import {buildPage, decodeCursor} from '../../http/pagination.js';
-import {createNotFoundError} from '../../errors.js';
+import {requireRecord} from '../../errors.js';
 import {getEffectivePermissions} from '../../permissions.js';
 import {countUsers, findUser, searchUsers} from './repository.js';
 
@@ -9,11 +9,7 @@ export function applyEffectivePermissions(user) {
 
 /** Resolves with the user as stored, or throws `not_found`. */
 export async function getStoredUser(executor, id) {
-  const user = await findUser(executor, id);
-  if (!user) {
-    throw createNotFoundError('user', id);
-  }
-  return user;
+  return requireRecord(await findUser(executor, id), 'user', id);
 }
 
 export async function getUser(executor, id) {
