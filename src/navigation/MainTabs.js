@@ -19,12 +19,16 @@ export const MainTabs = observer(function MainTabs() {
     <Tabs.Navigator
       screenOptions={{headerShown: false}}
       tabBar={barProps => <MainTabBar {...barProps} />}>
-      {permittedTabs.map(({name, component, options}) => (
+      {permittedTabs.map(({name, component, title, icon}) => (
         <Tabs.Screen
           key={name}
           name={name}
           component={component}
-          options={options}
+          options={{
+            title,
+            tabBarIconName: `${icon}-outline`,
+            tabBarActiveIconName: icon,
+          }}
         />
       ))}
     </Tabs.Navigator>
