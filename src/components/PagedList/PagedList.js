@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
@@ -11,12 +10,9 @@ import {ListSkeleton} from '../ListSkeleton/ListSkeleton';
 import {LoadFailureView} from '../LoadFailureView/LoadFailureView';
 import {RefreshFailureBanner} from '../RefreshFailureBanner/RefreshFailureBanner';
 import {ThemedRefreshControl} from '../ThemedRefreshControl/ThemedRefreshControl';
-import {ListCell} from './ListCell';
+import {VirtualizedRowList} from '../VirtualizedRowList/VirtualizedRowList';
 
 const {loading} = strings.common;
-
-// A refresh that adds rows at the top must show them, not hold the old first row.
-const VISIBLE_CONTENT_POSITION = {disabled: true};
 
 const NoRowsView = observer(function NoRowsView({
   list,
@@ -45,7 +41,7 @@ const NoRowsView = observer(function NoRowsView({
 
 /**
  * Draws a `PagedListStore` with paging, pull to refresh and its loading, empty,
- * no-match and failure states. Other props go to `FlashList`.
+ * no-match and failure states. Other props go to `VirtualizedRowList`.
  *
  * @param {object} props
  * @param {object} props.list
@@ -67,16 +63,9 @@ export const PagedList = observer(function PagedList({
   const bottomInset = useUncoveredBottomInset();
 
   return (
-    <FlashList
-      data={rows}
-      CellRendererComponent={ListCell}
-      keyExtractor={row => row.id}
-      renderItem={({item, index}) =>
-        renderRow(item, {
-          isFirst: index === 0,
-          isLast: index === rows.length - 1,
-        })
-      }
+    <VirtualizedRowList
+      rows={rows}
+      renderRow={renderRow}
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
@@ -98,9 +87,6 @@ export const PagedList = observer(function PagedList({
       refreshControl={<ThemedRefreshControl store={list} />}
       onEndReached={() => list.loadMore()}
       onEndReachedThreshold={2}
-      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         paddingHorizontal: spacing.lg,
         paddingBottom: sizes.floatingButtonClearance + bottomInset,

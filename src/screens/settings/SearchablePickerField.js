@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {Keyboard} from 'react-native';
@@ -9,6 +8,7 @@ import {EmptyListView} from '../../components/EmptyListView/EmptyListView';
 import {PickerField} from '../../components/PickerField/PickerField';
 import {RadioRow} from '../../components/RadioRow/RadioRow';
 import {SearchField} from '../../components/SearchField/SearchField';
+import {VirtualizedRowList} from '../../components/VirtualizedRowList/VirtualizedRowList';
 import {strings} from '../../constants/strings';
 import {filterOptions} from '../../models/settings/regionalOptions';
 
@@ -18,13 +18,13 @@ function OptionList({listOptions, value, searchPlaceholder, onSelect}) {
   const [searchText, setSearchText] = useState('');
   const options = filterOptions(listOptions(), searchText, value);
 
-  function renderOption({item, index}) {
+  function renderOption(item, position) {
     return (
-      <CardSegment isFirst={index === 0} isLast={index === options.length - 1}>
+      <CardSegment {...position}>
         <RadioRow
           title={item.label}
           support={item.support}
-          hasDivider={index > 0}
+          hasDivider={!position.isFirst}
           isSelected={item.value === value}
           onPress={() => onSelect(item.value)}
         />
@@ -39,13 +39,13 @@ function OptionList({listOptions, value, searchPlaceholder, onSelect}) {
         value={searchText}
         onChangeText={setSearchText}
       />
-      <FlashList
+      <VirtualizedRowList
         // A new search starts at the top of its results.
         key={searchText}
         role="radiogroup"
-        data={options}
+        rows={options}
         keyExtractor={option => option.value}
-        renderItem={renderOption}
+        renderRow={renderOption}
         ListEmptyComponent={
           <EmptyListView
             icon="magnify"
@@ -54,8 +54,6 @@ function OptionList({listOptions, value, searchPlaceholder, onSelect}) {
             message={loading.noResultsMessage(searchText.trim())}
           />
         }
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
       />
     </>
   );

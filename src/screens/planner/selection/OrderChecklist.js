@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import sumBy from 'lodash/sumBy';
 import {observer} from 'mobx-react-lite';
 import {useMemo} from 'react';
@@ -11,6 +10,7 @@ import {ScreenScrollView} from '../../../components/ScreenScrollView/ScreenScrol
 import {SearchField} from '../../../components/SearchField/SearchField';
 import {SectionHeading} from '../../../components/SectionHeading/SectionHeading';
 import {ThemedRefreshControl} from '../../../components/ThemedRefreshControl/ThemedRefreshControl';
+import {VirtualizedRowList} from '../../../components/VirtualizedRowList/VirtualizedRowList';
 import {strings} from '../../../constants/strings';
 import {spacing} from '../../../constants/theme';
 import {useSearchText} from '../../../hooks/useSearchText';
@@ -33,9 +33,6 @@ const ROW_COMPONENTS = {
   unlocatedBuyer: UnlocatedBuyerRow,
   order: OrderRow,
 };
-
-// A search must show its first match, not hold on to the previous first row.
-const VISIBLE_CONTENT_POSITION = {disabled: true};
 
 /** Its action applies to `buyers`, which are those that the search shows. */
 const ChecklistHeading = observer(function ChecklistHeading({
@@ -75,10 +72,10 @@ export const OrderChecklist = observer(function OrderChecklist({
     [entries, expandedBuyerIds],
   );
 
-  function renderRow({item: row, index}) {
+  function renderRow(row, position) {
     const Row = ROW_COMPONENTS[row.type];
     return (
-      <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
+      <CardSegment {...position}>
         <Row row={row} selection={selection} />
       </CardSegment>
     );
@@ -112,11 +109,10 @@ export const OrderChecklist = observer(function OrderChecklist({
     );
   }
   return (
-    <FlashList
-      data={rows}
-      keyExtractor={row => row.id}
+    <VirtualizedRowList
+      rows={rows}
       getItemType={row => row.type}
-      renderItem={renderRow}
+      renderRow={renderRow}
       ListHeaderComponent={listHeader}
       ListEmptyComponent={
         <EmptyListView
@@ -127,9 +123,6 @@ export const OrderChecklist = observer(function OrderChecklist({
         />
       }
       refreshControl={<ThemedRefreshControl store={input} />}
-      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
   );
