@@ -1,5 +1,5 @@
 import {randomBytes} from 'node:crypto';
-import sql from 'sql-template-tag';
+import sql, {raw} from 'sql-template-tag';
 import {Type} from 'typebox';
 import {readConfig} from '../src/config.js';
 import {createDatabase} from '../src/database/create-database.js';
@@ -22,21 +22,29 @@ function getDatabaseUrl(databaseName) {
   return url.href;
 }
 
-async function executeOnServer(statement) {
-  const maintenanceDatabase = createDatabase(getDatabaseUrl('postgres'));
+async function executeStatement(databaseName, statement) {
+  const database = createDatabase(getDatabaseUrl(databaseName));
   try {
-    return await maintenanceDatabase.execute(statement);
+    return await database.execute(statement);
   } catch (error) {
     throw error.code === INSUFFICIENT_PRIVILEGE
       ? new Error('The role of DATABASE_URL needs the CREATEDB privilege')
       : error;
   } finally {
-    await maintenanceDatabase.close();
+    await database.close();
   }
 }
 
-/** Creates the database if it is missing, migrates it and resolves with its URL. */
-export async function prepareDatabase(databaseName) {
+function executeOnServer(statement) {
+  return executeStatement('postgres', statement);
+}
+
+/**
+ * Creates the database if it is missing, migrates it and resolves with its URL.
+ *
+ * @param {string} [dumpSql] Loaded before the migrations are applied.
+ */
+export async function prepareDatabase(databaseName, dumpSql) {
   const matchCount = await executeOnServer(
     sql`SELECT FROM pg_database WHERE datname = ${databaseName}`,
   );
@@ -44,6 +52,9 @@ export async function prepareDatabase(databaseName) {
     await executeOnServer(
       sql`CREATE DATABASE ${quoteIdentifier(databaseName)}`,
     );
+  }
+  if (dumpSql) {
+    await executeStatement(databaseName, raw(dumpSql));
   }
   await applyMigrations(getDatabaseUrl(databaseName));
   return getDatabaseUrl(databaseName);
@@ -60,10 +71,10 @@ export function dropDatabase(databaseName) {
 }
 
 /** Creates a migrated database with a random name on the server of DATABASE_URL. */
-export async function createTemporaryDatabase() {
+export async function createTemporaryDatabase(dumpSql) {
   const databaseName = `cratelane_test_${randomBytes(6).toString('hex')}`;
   return {
-    databaseUrl: await prepareDatabase(databaseName),
+    databaseUrl: await prepareDatabase(databaseName, dumpSql),
     dropDatabase: () => dropDatabase(databaseName),
   };
 }

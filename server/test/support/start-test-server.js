@@ -20,8 +20,9 @@ export async function startTestServer({
   config,
   mailer = null,
   logStream,
+  dumpSql,
 } = {}) {
-  const {databaseUrl, dropDatabase} = await createTemporaryDatabase();
+  const {databaseUrl, dropDatabase} = await createTemporaryDatabase(dumpSql);
   const database = createDatabase(databaseUrl);
   const clock = createAdjustableClock();
   const server = createServer({
