@@ -10,8 +10,8 @@ import {
   isStopOpen,
   listUndeliveredOrders,
 } from '../../models/routes/routeProgress';
+import {joinFacts} from '../../utils/joinFacts';
 import {showToast} from '../../utils/showToast';
-import {joinFacts} from './joinFacts';
 import {useRouteWrite} from './useRouteWrite';
 
 const {finishDialog, itemCount, orderNumbers, toasts, view} = strings.routes;

@@ -10,7 +10,7 @@ import {ThemedText} from '../../../components/ThemedText/ThemedText';
 import {TouchTarget} from '../../../components/TouchTarget/TouchTarget';
 import {strings} from '../../../constants/strings';
 import {spacing} from '../../../constants/theme';
-import {joinFacts} from '../joinFacts';
+import {joinFacts} from '../../../utils/joinFacts';
 import {ProductRow} from './ProductRow';
 
 const {itemCount, loading: text, orderNumbers} = strings.routes;

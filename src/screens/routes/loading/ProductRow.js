@@ -1,6 +1,6 @@
 import {CheckboxField} from '../../../components/CheckboxField/CheckboxField';
 import {ListRow} from '../../../components/ListRow/ListRow';
-import {joinFacts} from '../joinFacts';
+import {joinFacts} from '../../../utils/joinFacts';
 import {QuantityLabel} from '../QuantityLabel';
 
 /** A product's summed quantity. With `onChange` the row is a checkbox. */

@@ -5,7 +5,7 @@ import {IconTile} from '../../../components/IconTile/IconTile';
 import {ListCard} from '../../../components/ListCard/ListCard';
 import {ListRow} from '../../../components/ListRow/ListRow';
 import {strings} from '../../../constants/strings';
-import {joinFacts} from '../joinFacts';
+import {joinFacts} from '../../../utils/joinFacts';
 import {ProductRow} from './ProductRow';
 
 const {itemCount, loading: text} = strings.routes;

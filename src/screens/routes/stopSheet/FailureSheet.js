@@ -5,7 +5,7 @@ import {SequenceMarker} from '../../../components/SequenceMarker/SequenceMarker'
 import {UnsavedChangesDialog} from '../../../components/UnsavedChangesDialog/UnsavedChangesDialog';
 import {strings} from '../../../constants/strings';
 import {listRemainingStops} from '../../../models/routes/routeProgress';
-import {joinFacts} from '../joinFacts';
+import {joinFacts} from '../../../utils/joinFacts';
 import {useStopActions} from '../useStopActions';
 import {FailureForm} from './FailureForm';
 

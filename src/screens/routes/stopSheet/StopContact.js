@@ -13,7 +13,7 @@ import {spacing} from '../../../constants/theme';
 import {usePhoneCall} from '../../../hooks/usePhoneCall';
 import {useSession} from '../../../hooks/useSession';
 import {formatAddress} from '../../../utils/formatAddress';
-import {joinFacts} from '../joinFacts';
+import {joinFacts} from '../../../utils/joinFacts';
 import {useStopNavigation} from '../useStopNavigation';
 
 const text = strings.routes.stop;

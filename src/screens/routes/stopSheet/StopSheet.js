@@ -7,8 +7,8 @@ import {SequenceMarker} from '../../../components/SequenceMarker/SequenceMarker'
 import {strings} from '../../../constants/strings';
 import {useSession} from '../../../hooks/useSession';
 import {formatTime} from '../../../utils/formatDates';
+import {joinFacts} from '../../../utils/joinFacts';
 import {describeFailure} from '../describeFailure';
-import {joinFacts} from '../joinFacts';
 import {StopContact} from './StopContact';
 import {StopOrder} from './StopOrder';
 import {StopSheetActions} from './StopSheetActions';

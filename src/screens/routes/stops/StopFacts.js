@@ -4,7 +4,7 @@ import {ThemedText} from '../../../components/ThemedText/ThemedText';
 import {strings} from '../../../constants/strings';
 import {spacing} from '../../../constants/theme';
 import {getTitleLineCount} from '../../../utils/getTitleLineCount';
-import {joinFacts} from '../joinFacts';
+import {joinFacts} from '../../../utils/joinFacts';
 
 const {itemCount, orderNumbers, stop: stopText} = strings.routes;
 
