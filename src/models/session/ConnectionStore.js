@@ -1,3 +1,4 @@
+import {when} from 'mobx';
 import {flow, getEnv, types} from 'mobx-state-tree';
 
 const FIRST_RETRY_DELAY_MS = 2000;
@@ -36,6 +37,12 @@ export const ConnectionStore = types
         }
         self.isProbing = false;
       }),
+
+      /** A probe that is already running may have used the previous network. */
+      async handleNetworkChange() {
+        await when(() => !self.isProbing);
+        await self.probeServer();
+      },
 
       stop() {
         isStopped = true;

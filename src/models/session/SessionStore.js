@@ -66,7 +66,9 @@ export const SessionStore = types
       start() {
         cache.setRebuildListener(self.sync.synchronize);
         subscriptions = [
-          adapters.connectivityMonitor.subscribe(self.connection.probeServer),
+          adapters.connectivityMonitor.subscribe(
+            self.connection.handleNetworkChange,
+          ),
           adapters.appStateMonitor.subscribe(handleAppStateChange),
           reaction(
             () => self.isOffline,
