@@ -4,6 +4,9 @@ import {KNOWN_WARNINGS} from './knownWarnings';
 
 configure({asyncUtilTimeout: 15000});
 
+// React records a stack for each element, which Jest's limit of 100 frames makes slow.
+Error.stackTraceLimit = 10;
+
 const unexpectedWarnings = [];
 
 function recordWarning(...values) {
