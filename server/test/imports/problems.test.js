@@ -77,10 +77,7 @@ const INVALID_ROWS = {
     ['Deli,1 Main St,Fernhill,0,0', /0, 0 is not a real one/],
     ['Deli,1 Main St,Fernhill,91,5', /Latitude is more than 90/],
     ['Deli,1 Main St,Fernhill,42°20N,5', /not in decimal degrees/],
-    [
-      `${'x'.repeat(100)},1 Main\0St,Fernhill,,`,
-      /Address has a character that/,
-    ],
+    ['Deli,1 Main\0St,Fernhill,,', /Address has a character that/],
   ],
 };
 const HEADERS = {products: PRODUCT_HEADER, buyers: `${BUYER_HEADER},lat,lng`};

@@ -7,7 +7,7 @@ const VALID_OUTCOMES = ['created', 'updated', 'unchanged'];
 function listPreviewRows(plan, fields) {
   return VALID_OUTCOMES.flatMap(outcome =>
     plan[outcome].slice(0, PREVIEW_ROW_COUNT).map(row => {
-      const record = {...row.record, ...row.changes};
+      const record = {...row.record, ...plan.buildChanges(row)};
       const entries = Object.keys(fields).map(key => [
         key,
         record[key] ?? null,

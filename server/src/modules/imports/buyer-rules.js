@@ -115,11 +115,14 @@ function isLocationReplaced({lat, lng}, buyer) {
 }
 
 function buildChanges({id, lat, lng, ...values}, buyer, {userId, importedAt}) {
-  return {
-    ...listChangedValues(values, buyer),
-    ...(isLocationReplaced({lat, lng}, buyer) &&
-      buildEnteredLocation({lat, lng}, userId, importedAt)),
-  };
+  const changes = listChangedValues(values, buyer);
+  if (isLocationReplaced({lat, lng}, buyer)) {
+    Object.assign(
+      changes,
+      buildEnteredLocation({lat, lng}, userId, importedAt),
+    );
+  }
+  return changes;
 }
 
 /** @type {import('./plan-import.js').ImportRules} */

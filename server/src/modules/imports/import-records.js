@@ -24,11 +24,14 @@ function parseColumnFields(columnFields, fields) {
 
 async function storePlan(transaction, resource, plan, createdBy) {
   for (const rows of splitIntoBatches(plan.updated)) {
-    const changes = rows.map(row => ({id: row.record.id, ...row.changes}));
+    const changes = rows.map(row => ({
+      id: row.record.id,
+      ...plan.buildChanges(row),
+    }));
     await updateRecords(transaction, resource, changes);
   }
   for (const rows of splitIntoBatches(plan.created)) {
-    const records = rows.map(row => row.changes);
+    const records = rows.map(plan.buildChanges);
     await insertRecords(transaction, resource, records, createdBy);
   }
 }

@@ -26,21 +26,18 @@ async function loadMatcher(executor, resource, rules) {
   return matcher;
 }
 
-function checkRow({rowNumber, values, problems}, matcher, rules) {
-  const {record, problem} = matcher.matchRow(values);
-  const cellProblems = problems.filter(
-    ({field}) => !record || !isStoredValue(values[field], record[field]),
+/** Changes `row` in place, because a copy of 100,000 rows would double the memory. */
+function checkRow(row, matcher, rules) {
+  const {record, problem} = matcher.matchRow(row.values);
+  const cellProblems = row.problems.filter(
+    ({field}) => !record || !isStoredValue(row.values[field], record[field]),
   );
   // A cell that could not be parsed has no value, but is not also "missing".
   const validationProblems = rules
-    .listProblems(values, !record && !problem)
+    .listProblems(row.values, !record && !problem)
     .filter(({field}) => !cellProblems.some(known => known.field === field));
-  return {
-    rowNumber,
-    values,
-    record,
-    problems: cellProblems.concat(problem ?? [], validationProblems),
-  };
+  row.record = record;
+  row.problems = cellProblems.concat(problem ?? [], validationProblems);
 }
 
 /** Rows that disagree are all invalid. Of exact copies, the first one stands. */
@@ -70,30 +67,38 @@ async function checkUniqueKey(rows, uniqueKey) {
   await forEachInBatches(groups, group => markDuplicates(group, uniqueKey));
 }
 
+function getOutcome(row, buildChanges) {
+  if (row.problems.length > 0) {
+    return 'invalid';
+  }
+  if (!row.record) {
+    return 'created';
+  }
+  return Object.keys(buildChanges(row)).length > 0 ? 'updated' : 'unchanged';
+}
+
 /**
- * Compares the rows of a file with the stored records, and stores nothing.
- * Each row of the result has its `record`, if any, and its `problems`.
+ * Sorts the rows of a file by what importing them does, and stores nothing. Each
+ * row gains its stored `record`, if any. `buildChanges(row)` gives the columns to write.
  */
 export async function planImport(executor, {resource, rules, rows, origin}) {
   const matcher = await loadMatcher(executor, resource, rules);
-  const checkedRows = [];
-  await forEachInBatches(rows, row =>
-    checkedRows.push(checkRow(row, matcher, rules)),
-  );
+  await forEachInBatches(rows, row => checkRow(row, matcher, rules));
   for (const uniqueKey of rules.uniqueKeys) {
-    await checkUniqueKey(checkedRows, uniqueKey);
+    await checkUniqueKey(rows, uniqueKey);
   }
 
-  const plan = {created: [], updated: [], unchanged: [], invalid: []};
-  await forEachInBatches(checkedRows, row => {
-    if (row.problems.length > 0) {
-      plan.invalid.push(row);
-      return;
-    }
-    row.changes = rules.buildChanges(row.values, row.record, origin);
-    const hasChanges = Object.keys(row.changes).length > 0;
-    const storedOutcome = hasChanges ? 'updated' : 'unchanged';
-    plan[row.record ? storedOutcome : 'created'].push(row);
-  });
+  const buildChanges = row =>
+    rules.buildChanges(row.values, row.record, origin);
+  const plan = {
+    created: [],
+    updated: [],
+    unchanged: [],
+    invalid: [],
+    buildChanges,
+  };
+  await forEachInBatches(rows, row =>
+    plan[getOutcome(row, buildChanges)].push(row),
+  );
   return plan;
 }

@@ -36,7 +36,7 @@ export async function readTable(bytes, resource, assignedFields) {
   }
   const rows = [];
   while (rowBatches.length > 0) {
-    rows.push(...JSON.parse(rowBatches.shift()));
+    rows.push(...JSON.parse(new TextDecoder().decode(rowBatches.shift())));
     await setImmediate();
   }
   return {...layout, rows};

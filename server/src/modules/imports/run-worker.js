@@ -20,7 +20,7 @@ export function runWorker(scriptUrl, workerData, {heapLimitMb, timeoutMs}) {
       workerData,
       resourceLimits: {
         maxOldGenerationSizeMb: heapLimitMb,
-        maxYoungGenerationSizeMb: 8,
+        maxYoungGenerationSizeMb: 4,
       },
     });
     try {

@@ -2,7 +2,8 @@ import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import {createRefusal} from '../refusals.js';
 
-const SAMPLE_BYTE_COUNT = 32 * 1024;
+const BLOCK_BYTE_COUNT = 4096;
+const SAMPLE_BYTE_COUNT = 4 * BLOCK_BYTE_COUNT;
 
 // The encodings that chardet chooses from, each with its decoder. Given all of
 // them, it takes a short Windows-1252 list for ISO-8859-2 and reads £ as Ł.
@@ -19,9 +20,9 @@ const DECODERS = {
 /** chardet is slow, so it gets only the part where the encodings start to differ. */
 function getSample(bytes) {
   const nonAsciiIndex = bytes.findIndex(byte => byte > 0x7f);
-  const blockIndex = Math.floor(Math.max(nonAsciiIndex, 0) / SAMPLE_BYTE_COUNT);
-  const startIndex = blockIndex * SAMPLE_BYTE_COUNT;
-  return bytes.subarray(startIndex, startIndex + 2 * SAMPLE_BYTE_COUNT);
+  const blockIndex = Math.floor(Math.max(nonAsciiIndex, 0) / BLOCK_BYTE_COUNT);
+  const startIndex = blockIndex * BLOCK_BYTE_COUNT;
+  return bytes.subarray(startIndex, startIndex + SAMPLE_BYTE_COUNT);
 }
 
 export function decodeText(bytes) {

@@ -4,9 +4,10 @@ import {collectRow} from './collect-row.js';
 import {decodeText} from './decode-text.js';
 import {findHeaderRow, HEADER_SEARCH_ROW_COUNT} from './match-headers.js';
 
-// PDF, HTML, XML, JSON and RTF, or a control character, as binary files have.
+// PDF, HTML, XML, JSON and RTF, or a run of control characters, as binary files have.
 // eslint-disable-next-line no-control-regex
-const OTHER_FORMAT = /^\s*(%PDF|<[!?a-z]|{|\[\s*[{["])|^.{0,99}[\0-\x08]/is;
+const OTHER_FORMAT =
+  /^\s*(%PDF|<[!?a-z]|{|\[\s*[{["])|^(.{0,50}[\0-\x08]){3}/is;
 // Some programs write ="0042" to keep the zeros.
 const TEXT_FORMULA = /^\s*="([^"]*)"\s*$/;
 const MAX_HEADER_LINE_LENGTH = 10_000;
@@ -32,7 +33,7 @@ function trimQuotedValues(text, delimiter) {
 
 /** @returns {{name: null, rows: {rowNumber: number, cells: string[]}[]}[]} One sheet. */
 export function readSheets(bytes, fields) {
-  const text = decodeText(bytes).replace(/\r*\n|\r/g, '\n');
+  const text = decodeText(bytes).replace(/\r\r?\n|\r/g, '\n');
   if (OTHER_FORMAT.test(text)) {
     throw createRefusal('not_spreadsheet');
   }

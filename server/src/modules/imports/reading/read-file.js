@@ -54,7 +54,7 @@ function parseRow({rowNumber, cells}, columns, fields) {
 
 /**
  * Converts a file to rows of `{rowNumber, values, problems}`. They are returned
- * as JSON batches, because receiving them whole would block the main thread.
+ * as batches of UTF-8 JSON, because receiving them whole would block the main thread.
  *
  * @param {string[]} [assignedFields] A field key or '' per column; overrides the headers.
  */
@@ -73,7 +73,9 @@ export async function readFile({bytes, resource, assignedFields}) {
     headerRowNumber: table.headerRowNumber,
     columns,
     rowBatches: Array.from(splitIntoBatches(table.rows), batch =>
-      JSON.stringify(batch.map(row => parseRow(row, columns, fields))),
+      new TextEncoder().encode(
+        JSON.stringify(batch.map(row => parseRow(row, columns, fields))),
+      ),
     ),
   };
 }

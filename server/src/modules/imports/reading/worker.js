@@ -3,7 +3,9 @@ import {REFUSAL_CODE} from '../refusals.js';
 import {readFile} from './read-file.js';
 
 try {
-  parentPort.postMessage({table: await readFile(workerData)});
+  const table = await readFile(workerData);
+  const transferList = table.rowBatches.map(batch => batch.buffer);
+  parentPort.postMessage({table}, transferList);
 } catch (error) {
   if (error.code !== REFUSAL_CODE) {
     throw error;
