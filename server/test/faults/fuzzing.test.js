@@ -11,7 +11,8 @@ import {readExamples} from './read-examples.js';
 
 const RANDOM_SEED = Number(process.env.FUZZ_SEED ?? 1);
 const REQUEST_COUNT = Number(process.env.FUZZ_REQUEST_COUNT ?? 20);
-// Deletes come last, so that the other methods still find records.
+// Deletes come last and paths are reversed, so that records and open stops
+// remain for the endpoints that need them.
 const METHODS = ['get', 'put', 'patch', 'post', 'delete'];
 
 const {server, database, clock, signInUser} = await startTestServer();
@@ -40,7 +41,7 @@ async function sendRandomRequests(method, path, operation) {
 for (const method of METHODS) {
   for (const [path, {[method]: operation}] of Object.entries(
     server.swagger().paths,
-  )) {
+  ).toReversed()) {
     if (operation) {
       test(`no random request to ${method.toUpperCase()} ${path} is a server error`, async () => {
         const results = await sendRandomRequests(method, path, operation);

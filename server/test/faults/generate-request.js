@@ -3,20 +3,23 @@ import {generateValue} from './generate-value.js';
 import {UNUSUAL_TEXTS} from './hostile-values.js';
 
 const MAX_FILE_ROW_COUNT = 6;
+const UNUSUAL_CELL_PROBABILITY = 0.15;
 
 function toUrlText(value) {
   const text = typeof value === 'string' ? value : JSON.stringify(value);
   return encodeURIComponent(String(text).toWellFormed());
 }
 
-/** A delimited file whose header and first row come from `example`. */
+/** A delimited file whose header and most cells come from `example`. */
 function generateFile(random, example) {
   const columnNames = Object.keys(example);
   const rows = Array.from(
     {length: random.nextInteger(MAX_FILE_ROW_COUNT)},
     () =>
       columnNames.map(name =>
-        pickItem(random, [example[name], pickItem(random, UNUSUAL_TEXTS)]),
+        random.nextFloat() < UNUSUAL_CELL_PROBABILITY
+          ? pickItem(random, UNUSUAL_TEXTS)
+          : example[name],
       ),
   );
   const prefix = pickItem(random, [

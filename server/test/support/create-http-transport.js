@@ -15,16 +15,19 @@ export function createHttpTransport(baseUrl, tlsOptions) {
 
   async function inject({method = 'GET', url, query, headers, body}) {
     const queryText = query ? `?${new URLSearchParams(query)}` : '';
+    const isFile = Buffer.isBuffer(body);
     const request = protocol.request(`${baseUrl}${url}${queryText}`, {
       method,
       agent,
       headers: {
         'accept-encoding': 'gzip',
-        'content-type': 'application/json',
+        'content-type': isFile
+          ? 'application/octet-stream'
+          : 'application/json',
         ...headers,
       },
     });
-    request.end(Buffer.isBuffer(body) ? body : JSON.stringify(body));
+    request.end(isFile ? body : JSON.stringify(body));
     const [response] = await once(request, 'response');
     const rawPayload = Buffer.concat(await response.toArray());
     const isCompressed = response.headers['content-encoding'] === 'gzip';
