@@ -43,12 +43,10 @@ CREATE INDEX buyers_name_order ON buyers (search_name, id) WHERE deleted_at IS N
 CREATE INDEX buyers_without_location ON buyers (search_name, id) WHERE deleted_at IS NULL AND lat IS NULL;
 CREATE INDEX buyers_city ON buyers (normalize_search_text(city));
 CREATE INDEX buyers_phone_suffix ON buyers (get_phone_suffix(phone));
--- Every search reads an index's pending list, so it is kept to 256 kB. Without one,
--- an import takes almost four times as long.
-CREATE INDEX buyers_search_name ON buyers USING gin (search_name gin_trgm_ops) WITH (gin_pending_list_limit = 256);
-CREATE INDEX buyers_search_text ON buyers USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 256);
-CREATE INDEX buyers_option_search_text ON buyers USING gin (option_search_text gin_trgm_ops) WITH (gin_pending_list_limit = 256);
-CREATE INDEX buyers_phone_digits ON buyers USING gin (phone_digits gin_trgm_ops) WITH (gin_pending_list_limit = 256);
+CREATE INDEX buyers_search_name ON buyers USING gin (search_name gin_trgm_ops) WITH (fastupdate = off);
+CREATE INDEX buyers_search_text ON buyers USING gin (search_text gin_trgm_ops) WITH (fastupdate = off);
+CREATE INDEX buyers_option_search_text ON buyers USING gin (option_search_text gin_trgm_ops) WITH (fastupdate = off);
+CREATE INDEX buyers_phone_digits ON buyers USING gin (phone_digits gin_trgm_ops) WITH (fastupdate = off);
 
 CREATE TRIGGER lock_change_feed BEFORE INSERT OR UPDATE ON buyers
   FOR EACH STATEMENT EXECUTE FUNCTION lock_change_feed();
