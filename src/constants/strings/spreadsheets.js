@@ -99,8 +99,11 @@ export const spreadsheets = {
     firstRows: 'First rows',
     asSaved: 'As they will be saved',
     skipInvalid: count =>
-      `Skip the ${countRows(count)} with ${count === 1 ? 'a problem' : 'problems'}`,
+      count === 1
+        ? 'Skip the row with a problem'
+        : `Skip the ${countRows(count)} with problems`,
     confirm: countText => `Import ${countText}`,
+    checkColumns: 'Check the columns first',
     nothingToImport: 'Nothing to import',
     outdatedTitle: 'Nothing was imported',
     outdatedMessage: 'Your records changed since the preview. Check it again.',
@@ -110,7 +113,7 @@ export const spreadsheets = {
 
   result: {
     title: countText => `${countText} imported`,
-    message: 'Your team sees them the next time their app syncs.',
+    message: 'Your team can use them right away.',
     skipped: count => `${countRows(count)} skipped`,
   },
 
@@ -122,7 +125,6 @@ export const spreadsheets = {
       thisMonth: 'This month',
       lastMonth: 'Last month',
       lastSevenDays: 'Last 7 days',
-      today: 'Today',
     },
     startDate: 'From',
     endDate: 'To',
@@ -132,7 +134,7 @@ export const spreadsheets = {
       csv: {title: 'CSV', support: 'Plain text, for other software'},
     },
     orderCount: count => formatCount(count, 'order'),
-    lineCount: count => `${countRows(count)}, one for each order line`,
+    lineCount: count => formatCount(count, 'order line'),
     counting: 'Counting the orders…',
     uncounted: 'Couldn’t count the orders',
     noOrders: 'No deliveries on these dates',
@@ -140,8 +142,7 @@ export const spreadsheets = {
     confirm: 'Export and share',
     failedTitle: 'Couldn’t export',
     tooLargeTitle: 'Too large for XLSX',
-    tooLargeMessage: rowCount =>
-      `A CSV file can hold all ${countRows(rowCount)}.`,
+    tooLargeMessage: rowCount => `CSV fits all ${countRows(rowCount)}.`,
     useCsv: 'Use CSV',
   },
 };

@@ -11,7 +11,6 @@ export function getPresetRanges(today) {
     thisMonth: {startDate: getMonthStart(today), endDate: today},
     lastMonth: {startDate: getMonthStart(lastMonthEnd), endDate: lastMonthEnd},
     lastSevenDays: {startDate: addCalendarDays(today, -6), endDate: today},
-    today: {startDate: today, endDate: today},
   };
 }
 

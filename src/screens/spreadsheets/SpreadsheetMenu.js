@@ -102,7 +102,7 @@ export const SpreadsheetMenu = observer(function SpreadsheetMenu({resource}) {
     isAdmin && (
       <>
         <IconAction
-          icon="swap-vertical"
+          icon="file-swap-outline"
           label={menu.title}
           onPress={() => setIsVisible(true)}
         />

@@ -87,7 +87,7 @@ export function FileCard({fileName, report, isDisabled, onChange}) {
 }
 
 const styles = StyleSheet.create({
-  change: {marginRight: -spacing.md},
+  change: {marginRight: -spacing.sm},
   counts: {flexDirection: 'row', paddingVertical: spacing.md},
   count: {flex: 1, alignItems: 'center'},
   dividedCount: {borderLeftWidth: 1},

@@ -18,6 +18,9 @@ const ConfirmationFooter = observer(function ConfirmationFooter({
   const {isOffline} = useSession();
   const {changeCount, report} = store;
   const countText = resources[store.resource].count(changeCount);
+  const blockedLabel = report.hasColumnErrors
+    ? preview.checkColumns
+    : preview.nothingToImport;
 
   const skipField = report.invalidCount > 0 && changeCount > 0 && (
     <CheckboxField
@@ -34,9 +37,7 @@ const ConfirmationFooter = observer(function ConfirmationFooter({
     <ActionFooter summary={skipField}>
       <ThemedButton
         icon={changeCount > 0 ? 'tray-arrow-down' : undefined}
-        label={
-          changeCount > 0 ? preview.confirm(countText) : preview.nothingToImport
-        }
+        label={changeCount > 0 ? preview.confirm(countText) : blockedLabel}
         isLoading={importAction.isRunning}
         isDisabled={isOffline || !store.canImport}
         onPress={() => importAction.runAction()}

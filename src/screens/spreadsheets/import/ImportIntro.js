@@ -1,3 +1,5 @@
+import {StyleSheet} from 'react-native';
+
 import {AlertBanner} from '../../../components/AlertBanner/AlertBanner';
 import {CenteredMessage} from '../../../components/CenteredMessage/CenteredMessage';
 import {Illustration} from '../../../components/Illustration/Illustration';
@@ -5,6 +7,7 @@ import {ListCard} from '../../../components/ListCard/ListCard';
 import {ListRow} from '../../../components/ListRow/ListRow';
 import {ScreenScrollView} from '../../../components/ScreenScrollView/ScreenScrollView';
 import {strings} from '../../../constants/strings';
+import {spacing} from '../../../constants/theme';
 
 const {intro, resources} = strings.spreadsheets;
 
@@ -23,7 +26,7 @@ export function ImportIntro({store: {resource}}) {
         title={text.introTitle}
         message={intro.message}
       />
-      <ListCard>
+      <ListCard style={styles.facts}>
         {facts.map((fact, index) => (
           <ListRow
             key={fact.title}
@@ -37,3 +40,5 @@ export function ImportIntro({store: {resource}}) {
     </ScreenScrollView>
   );
 }
+
+const styles = StyleSheet.create({facts: {marginTop: spacing.md}});
