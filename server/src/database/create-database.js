@@ -2,6 +2,8 @@ import pg from 'pg';
 import {isDatabaseUnavailable, isDeadlock} from './database-errors.js';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+// A new connection's first queries are slow, so connections outlast a pause in traffic.
+const IDLE_TIMEOUT_MS = 300_000;
 
 const SESSION_SETTINGS = `
   -- Compiling takes longer than any of these queries does without it.
@@ -87,6 +89,7 @@ export function createDatabase(
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     query_timeout: queryTimeoutMs,
     types,
     onConnect(client) {

@@ -7,6 +7,8 @@ import {
 } from './open-repository.js';
 
 const compress = promisify(gzip);
+// Each chunk of output waits for a turn of the event loop.
+const GZIP_OPTIONS = {chunkSize: 1024 * 1024};
 
 const BODY_START = Buffer.from('{"items":[');
 const BODY_END = Buffer.from(']}');
@@ -15,7 +17,7 @@ const SEPARATOR = Buffer.from(',');
 async function buildBody(entries) {
   const items = entries.flatMap(entry => [SEPARATOR, entry.json]).slice(1);
   const json = Buffer.concat([BODY_START, ...items, BODY_END]);
-  return {json, gzippedJson: await compress(json)};
+  return {json, gzippedJson: await compress(json, GZIP_OPTIONS)};
 }
 
 /**
