@@ -369,87 +369,88 @@ CREATE TABLE public.users (
 ALTER TABLE ONLY public.migrations ALTER COLUMN id SET DEFAULT nextval('public.migrations_id_seq'::regclass);
 
 INSERT INTO public.buyers (id, name, buyer_code, contact_name, phone, address, city, notes, lat, lng, location_accuracy_m, location_captured_at, location_captured_by, location_device_time, updated_at, deleted_at, revision, created_by, idempotency_key, request_hash) VALUES
-	('13143d64-5b46-42cd-b272-13a3f5daabb5', 'Café Müller', '0042', 'Zoë Example', '+1 555 0100', '1 Example Road', 'Fernhill', 'Ring twice; it''s the side door', 37.78, -122.41, 8.5, '2027-01-10 14:04:58.95+00', '3d09c3e9-b5df-4440-b5b3-f67c6b60228a', '2027-01-10 14:04:58.933+00', '2027-01-10 14:04:58.96456+00', NULL, 2, '1177e352-92cb-44e8-bdf3-964322668c0d', 'b0a10108-2f73-4525-99df-b221aa4e7ab9', '-NLC5LEfmScO24pOKuQw8oOtH0wh3q_7jztWo3gXud0'),
-	('61c59f00-7291-4867-ba16-951dcd11df3e', 'Harbor Deli', NULL, NULL, NULL, '1 Main St', 'Fernhill', NULL, 37.8, -122.41, NULL, '2027-01-10 14:04:59.001+00', '1177e352-92cb-44e8-bdf3-964322668c0d', NULL, '2027-01-10 14:04:59.014467+00', NULL, 3, '1177e352-92cb-44e8-bdf3-964322668c0d', NULL, NULL),
-	('83ced864-56a5-4206-9ca4-e4af93104ecb', 'Unlocated Market', NULL, NULL, NULL, '1 Main St', 'Fernhill', NULL, NULL, NULL, NULL, NULL, NULL, NULL, '2027-01-10 14:04:59.087245+00', NULL, 5, '1177e352-92cb-44e8-bdf3-964322668c0d', NULL, NULL),
-	('d694ef3f-6b3c-45d5-9858-945eb76bdba4', 'Closed Kiosk', NULL, NULL, NULL, '1 Main St', 'Fernhill', NULL, 37.75, -122.41, NULL, '2027-01-10 14:04:59.049+00', '1177e352-92cb-44e8-bdf3-964322668c0d', NULL, '2027-01-10 14:04:59.644941+00', '2027-01-10 14:04:59.644+00', 9, '1177e352-92cb-44e8-bdf3-964322668c0d', NULL, NULL);
+	('5f8951ca-9cbf-48f3-9dce-ec4a0697c409', 'Café Müller', '0042', 'Zoë Example', '+1 555 0100', '1 Example Road', 'Fernhill', 'Ring twice; it''s the side door', 37.78, -122.41, 8.5, '2027-01-10 14:22:24.316+00', 'b53d2a7f-7a53-495b-9332-b0b82067b383', '2027-01-10 14:22:24.312+00', '2027-01-10 14:22:24.318704+00', NULL, 2, 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', 'c056eb5f-0165-4d40-bfc1-a6a2f5801a79', '-NLC5LEfmScO24pOKuQw8oOtH0wh3q_7jztWo3gXud0'),
+	('6cc6c893-ba06-4ea6-ac9d-8b3f2bc7e050', 'Harbor Deli', NULL, NULL, NULL, '1 Main St', 'Fernhill', NULL, 37.8, -122.41, NULL, '2027-01-10 14:22:24.325+00', 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', NULL, '2027-01-10 14:22:24.326591+00', NULL, 3, 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', NULL, NULL),
+	('2079dc5e-d04f-4ea4-910c-8345ac1b3265', 'Unlocated Market', NULL, NULL, NULL, '1 Main St', 'Fernhill', NULL, NULL, NULL, NULL, NULL, NULL, NULL, '2027-01-10 14:22:24.33922+00', NULL, 5, 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', NULL, NULL),
+	('a6e1fc49-e9dc-444e-b8a0-86deb4ba235c', 'Closed Kiosk', NULL, NULL, NULL, '1 Main St', 'Fernhill', NULL, 37.75, -122.41, NULL, '2027-01-10 14:22:24.332+00', 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', NULL, '2027-01-10 14:22:24.549793+00', '2027-01-10 14:22:24.549+00', 9, 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', NULL, NULL);
 
 INSERT INTO public.delivery_attempts (id, stop_id, order_id, order_number, order_notes, item_count, lines, failure_reason, failure_note, attempted_by, attempted_at, returned_at) VALUES
-	('2b9674a2-130d-4c31-8304-f9a07be6fecd', '65c4fc52-d25a-4503-a5ec-e5145ee671c9', '948e5c9a-2547-42a9-91fd-6df66a65fb88', 1002, NULL, 3, '[{"unit": "tin", "quantity": 3, "productId": "b71eac05-ed47-4395-a993-e44aaf0de0a8", "productCode": "0007", "productName": "Olive oil"}]', 'other', 'Flooded street', '3d09c3e9-b5df-4440-b5b3-f67c6b60228a', '2027-01-10 14:04:59.511+00', '2027-01-10 14:04:59.552+00'),
-	('8e3a19f0-cb28-4386-be34-47c6d20cbebf', 'deebdba8-d2f2-4185-8277-ea8c58c20ee5', NULL, 1003, NULL, 3, '[{"unit": "tin", "quantity": 3, "productId": "b71eac05-ed47-4395-a993-e44aaf0de0a8", "productCode": "0007", "productName": "Olive oil"}]', NULL, NULL, '3d09c3e9-b5df-4440-b5b3-f67c6b60228a', '2027-01-10 14:04:59.552+00', '2027-01-10 14:04:59.552+00');
+	('d05e1f62-e1f7-4e12-93a5-c9149207a769', '058dc6c2-4c6b-4f51-a2d0-53eb2ec137e4', '53c13e1e-61db-4cdd-a405-6ad258e1e616', 1002, NULL, 3, '[{"unit": "tin", "quantity": 3, "productId": "f5252587-89c7-4032-aa13-62802ce79ca5", "productCode": "0007", "productName": "Olive oil"}]', 'other', 'Flooded street', 'b53d2a7f-7a53-495b-9332-b0b82067b383', '2027-01-10 14:22:24.48+00', '2027-01-10 14:22:24.499+00'),
+	('1eaeaf4a-c7a4-4167-8ca2-79c557f47074', '5e317c07-9659-4bb8-b892-399ab9f1923c', NULL, 1003, NULL, 3, '[{"unit": "tin", "quantity": 3, "productId": "f5252587-89c7-4032-aa13-62802ce79ca5", "productCode": "0007", "productName": "Olive oil"}]', NULL, NULL, 'b53d2a7f-7a53-495b-9332-b0b82067b383', '2027-01-10 14:22:24.499+00', '2027-01-10 14:22:24.499+00');
 
 INSERT INTO public.migrations (id, name, run_on) VALUES
-	(1, '0001_search-functions', '2027-01-10 14:04:54.756362'),
-	(2, '0002_accounts', '2027-01-10 14:04:54.756362'),
-	(3, '0003_settings', '2027-01-10 14:04:54.756362'),
-	(4, '0004_change-feeds', '2027-01-10 14:04:54.756362'),
-	(5, '0005_buyers', '2027-01-10 14:04:54.756362'),
-	(6, '0006_products', '2027-01-10 14:04:54.756362'),
-	(7, '0007_routes', '2027-01-10 14:04:54.756362'),
-	(8, '0008_orders', '2027-01-10 14:04:54.756362'),
-	(9, '0009_delivery-attempts', '2027-01-10 14:04:54.756362'),
-	(10, '0010_delivery-time-index', '2027-01-10 14:04:54.756362');
+	(1, '0001_search-functions', '2027-01-10 14:22:23.178359'),
+	(2, '0002_accounts', '2027-01-10 14:22:23.178359'),
+	(3, '0003_settings', '2027-01-10 14:22:23.178359'),
+	(4, '0004_change-feeds', '2027-01-10 14:22:23.178359'),
+	(5, '0005_buyers', '2027-01-10 14:22:23.178359'),
+	(6, '0006_products', '2027-01-10 14:22:23.178359'),
+	(7, '0007_routes', '2027-01-10 14:22:23.178359'),
+	(8, '0008_orders', '2027-01-10 14:22:23.178359'),
+	(9, '0009_delivery-attempts', '2027-01-10 14:22:23.178359'),
+	(10, '0010_delivery-time-index', '2027-01-10 14:22:23.178359'),
+	(11, '0011_search-pending-lists', '2027-01-10 14:22:23.178359');
 
 INSERT INTO public.order_counter (is_singleton, last_order_number) VALUES
 	(true, 1006);
 
 INSERT INTO public.order_lines (id, order_id, "position", product_id, product_code, product_name, unit, unit_price_cents, quantity) VALUES
-	('53885199-881b-42f3-b61b-120af7d577d7', '2dfda221-a982-4677-a546-05f3541c8bd7', 1, 'b71eac05-ed47-4395-a993-e44aaf0de0a8', '0007', 'Olive oil', 'tin', 250, 3),
-	('70e3c62f-3971-47ac-b5be-87e8f392dc55', '2dfda221-a982-4677-a546-05f3541c8bd7', 2, '91e19268-31bc-4dbf-be1c-a7c84e9214e4', 'RICE', 'Rice', 'bag', 99999999, 99999),
-	('5bbe9c97-a0ad-442b-908d-50f7293469b8', '948e5c9a-2547-42a9-91fd-6df66a65fb88', 1, 'b71eac05-ed47-4395-a993-e44aaf0de0a8', '0007', 'Olive oil', 'tin', 250, 3),
-	('317dd662-6bed-425b-9bb7-de37b5998690', 'a91d4f62-c600-4f86-bbd1-d441cc41cbcb', 1, 'b71eac05-ed47-4395-a993-e44aaf0de0a8', '0007', 'Olive oil', 'tin', 250, 3),
-	('a8d528c4-1beb-4675-bab7-273bf03ce824', 'c65d90e6-75dc-48e8-9fe9-30586b3356f2', 1, 'b71eac05-ed47-4395-a993-e44aaf0de0a8', '0007', 'Olive oil', 'tin', 250, 3),
-	('2ea21367-99fd-4d28-ba0f-7553eebbeeab', '751b51b8-34fa-4fdd-8189-f7f28e73e0bb', 1, 'b71eac05-ed47-4395-a993-e44aaf0de0a8', '0007', 'Olive oil', 'tin', 250, 3);
+	('d7ba9f70-1028-4afb-a8bf-1629c1fc27f7', 'f8852e60-5971-4909-9b82-68b51710e698', 1, 'f5252587-89c7-4032-aa13-62802ce79ca5', '0007', 'Olive oil', 'tin', 250, 3),
+	('7f2774cd-6ac1-40aa-a559-c397a7d2d5d0', 'f8852e60-5971-4909-9b82-68b51710e698', 2, 'd84ae61d-196d-44bc-80ea-4a86ebfee9c8', 'RICE', 'Rice', 'bag', 99999999, 99999),
+	('7c4bc151-f54d-419f-b3ec-c18e014af3b1', '53c13e1e-61db-4cdd-a405-6ad258e1e616', 1, 'f5252587-89c7-4032-aa13-62802ce79ca5', '0007', 'Olive oil', 'tin', 250, 3),
+	('626c1f79-fd76-4897-9509-405950c34cad', '144e113b-0c20-4fdc-8735-fab7b8af297c', 1, 'f5252587-89c7-4032-aa13-62802ce79ca5', '0007', 'Olive oil', 'tin', 250, 3),
+	('059f98a2-3b08-4c78-aa88-b3d60ebc097c', 'aeef0bb5-e9dc-4977-ada3-3ef660c1c237', 1, 'f5252587-89c7-4032-aa13-62802ce79ca5', '0007', 'Olive oil', 'tin', 250, 3),
+	('989b46c1-9821-48b2-a5ae-f995b1c58fd6', 'c77ebdd8-1a75-4d25-8256-a7195fbf61a3', 1, 'f5252587-89c7-4032-aa13-62802ce79ca5', '0007', 'Olive oil', 'tin', 250, 3);
 
 INSERT INTO public.orders (id, order_number, buyer_id, status, route_id, notes, total_cents, item_count, version, created_by, created_at, routed_by, routed_at, delivered_by, delivered_at, archived_by, archived_at, idempotency_key, request_hash) VALUES
-	('2dfda221-a982-4677-a546-05f3541c8bd7', 1001, 'd694ef3f-6b3c-45d5-9858-945eb76bdba4', 'archived', '9db8c1d3-44d4-4c20-b713-a27dc4acfa3a', 'Before 10:00', 9999899900751, 100002, 1, '1177e352-92cb-44e8-bdf3-964322668c0d', '2027-01-10 14:04:59.231+00', '1177e352-92cb-44e8-bdf3-964322668c0d', '2027-01-10 14:04:59.395+00', '3d09c3e9-b5df-4440-b5b3-f67c6b60228a', '2027-01-10 14:04:59.459+00', '1177e352-92cb-44e8-bdf3-964322668c0d', '2027-01-10 14:04:59.609+00', 'a8944cb7-1532-4b1a-97a4-832f6604fe6b', 'QLa6-086PVKbrbaa0REg2dQ9MEnusIKTD00bscEoCIA'),
-	('a91d4f62-c600-4f86-bbd1-d441cc41cbcb', 1004, '61c59f00-7291-4867-ba16-951dcd11df3e', 'routed', '82490692-3809-45be-a8b6-01b10191e1df', NULL, 750, 3, 1, '1177e352-92cb-44e8-bdf3-964322668c0d', '2027-01-10 14:04:59.699+00', '1177e352-92cb-44e8-bdf3-964322668c0d', '2027-01-10 14:04:59.722+00', NULL, NULL, NULL, NULL, '525b4ec3-9e9b-429a-b6e5-f47e3dc5d32f', 'EwX12yjW1ap4SKWLLv3uCD0S0_FPIXoWezoY49NYpc0'),
-	('948e5c9a-2547-42a9-91fd-6df66a65fb88', 1002, '13143d64-5b46-42cd-b272-13a3f5daabb5', 'delivered', '82490692-3809-45be-a8b6-01b10191e1df', NULL, 750, 3, 1, '1177e352-92cb-44e8-bdf3-964322668c0d', '2027-01-10 14:04:59.316+00', '1177e352-92cb-44e8-bdf3-964322668c0d', '2027-01-10 14:04:59.722+00', '3d09c3e9-b5df-4440-b5b3-f67c6b60228a', '2027-01-10 14:04:59.763+00', NULL, NULL, 'be052dcc-4f7a-4d32-b9f9-b68073c76aa6', 'UOJXhOohJt6KAeJCVzJM8Uer2aQuez-qVV5-6He76sc'),
-	('c65d90e6-75dc-48e8-9fe9-30586b3356f2', 1005, '13143d64-5b46-42cd-b272-13a3f5daabb5', 'routed', '3a8b97ab-ce61-4ad0-bfd1-8f35bb04b904', NULL, 750, 3, 1, '1177e352-92cb-44e8-bdf3-964322668c0d', '2027-01-10 14:04:59.832+00', '1177e352-92cb-44e8-bdf3-964322668c0d', '2027-01-10 14:04:59.883+00', NULL, NULL, NULL, NULL, '40dca64f-5c99-4f1e-972e-2dc45d3333e5', 'UOJXhOohJt6KAeJCVzJM8Uer2aQuez-qVV5-6He76sc'),
-	('751b51b8-34fa-4fdd-8189-f7f28e73e0bb', 1006, '83ced864-56a5-4206-9ca4-e4af93104ecb', 'unrouted', NULL, NULL, 750, 3, 1, '1177e352-92cb-44e8-bdf3-964322668c0d', '2027-01-10 14:04:59.946+00', NULL, NULL, NULL, NULL, NULL, NULL, '46e362aa-4dd7-4d84-a942-a22d19d4887b', 'rpMj0qxFGGCRKREZDWBloas447cde5artkWx1z0BeT4');
+	('f8852e60-5971-4909-9b82-68b51710e698', 1001, 'a6e1fc49-e9dc-444e-b8a0-86deb4ba235c', 'archived', '36e27b81-ffef-4b7f-bccf-1ac2ad5ed7bb', 'Before 10:00', 9999899900751, 100002, 1, 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', '2027-01-10 14:22:24.369+00', 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', '2027-01-10 14:22:24.411+00', 'b53d2a7f-7a53-495b-9332-b0b82067b383', '2027-01-10 14:22:24.444+00', 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', '2027-01-10 14:22:24.527+00', 'a4873405-ee7e-421e-8083-d1ccb70a0b9b', '40gDjToNXdED11tkyVYZwaLuQtgWUb1of34C4gNaDsA'),
+	('144e113b-0c20-4fdc-8735-fab7b8af297c', 1004, '6cc6c893-ba06-4ea6-ac9d-8b3f2bc7e050', 'routed', 'fcfb5af9-3c94-4737-911d-3dd60b4b3edd', NULL, 750, 3, 1, 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', '2027-01-10 14:22:24.583+00', 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', '2027-01-10 14:22:24.6+00', NULL, NULL, NULL, NULL, 'f71fa450-bd48-402c-b2cc-523deb8cce24', '-fhCeAY6sLP9BrWwnMkUIYtpirhmAJSDv4Fz6rKxN5w'),
+	('53c13e1e-61db-4cdd-a405-6ad258e1e616', 1002, '5f8951ca-9cbf-48f3-9dce-ec4a0697c409', 'delivered', 'fcfb5af9-3c94-4737-911d-3dd60b4b3edd', NULL, 750, 3, 1, 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', '2027-01-10 14:22:24.385+00', 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', '2027-01-10 14:22:24.6+00', 'b53d2a7f-7a53-495b-9332-b0b82067b383', '2027-01-10 14:22:24.619+00', NULL, NULL, 'e1877ddf-56a7-4431-9048-d6a740a27bb3', 'vc7u-GJOHzFl2Tfw0FvIztz5QTLEeUgk32LAeT9v8us'),
+	('aeef0bb5-e9dc-4977-ada3-3ef660c1c237', 1005, '5f8951ca-9cbf-48f3-9dce-ec4a0697c409', 'routed', '3b75632b-cdc2-49aa-a66a-6c88702fd1d4', NULL, 750, 3, 1, 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', '2027-01-10 14:22:24.632+00', 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', '2027-01-10 14:22:24.64+00', NULL, NULL, NULL, NULL, 'af2e1e8d-fed7-49d7-b56f-aab3fceee284', 'vc7u-GJOHzFl2Tfw0FvIztz5QTLEeUgk32LAeT9v8us'),
+	('c77ebdd8-1a75-4d25-8256-a7195fbf61a3', 1006, '2079dc5e-d04f-4ea4-910c-8345ac1b3265', 'unrouted', NULL, NULL, 750, 3, 1, 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', '2027-01-10 14:22:24.655+00', NULL, NULL, NULL, NULL, NULL, NULL, '3d8a7397-77be-4caf-8002-a9ea1bf31ef3', 'oqDpAhauLzKeW4qEFXpAdekEOvlnexTuJVFgWffc7Nc');
 
 INSERT INTO public.org_settings (is_singleton, organization_name, depot_lat, depot_lng, depot_label, currency_code, time_zone, distance_unit, average_speed_kmh, stop_duration_min) VALUES
 	(true, 'Example Provisions (fictional)', 37.77, -122.42, 'Depot', 'EUR', 'Europe/Berlin', 'mi', 35, 8);
 
 INSERT INTO public.products (id, product_code, name, unit, price_cents, active, updated_at, deleted_at, revision, created_by, idempotency_key, request_hash) VALUES
-	('b71eac05-ed47-4395-a993-e44aaf0de0a8', '0007', 'Olive oil', 'tin', 250, true, '2027-01-10 14:04:59.120627+00', NULL, 6, '1177e352-92cb-44e8-bdf3-964322668c0d', NULL, NULL),
-	('91e19268-31bc-4dbf-be1c-a7c84e9214e4', 'RICE', 'Rice', 'bag', 99999999, false, '2027-01-10 14:04:59.661417+00', NULL, 10, '1177e352-92cb-44e8-bdf3-964322668c0d', NULL, NULL),
-	('a54b4278-102c-41aa-8bd9-8be9d738771d', 'TEA', 'Tea', 'tin', 250, false, '2027-01-10 14:04:59.681531+00', '2027-01-10 14:04:59.68+00', 11, '1177e352-92cb-44e8-bdf3-964322668c0d', NULL, NULL);
+	('f5252587-89c7-4032-aa13-62802ce79ca5', '0007', 'Olive oil', 'tin', 250, true, '2027-01-10 14:22:24.346849+00', NULL, 6, 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', NULL, NULL),
+	('d84ae61d-196d-44bc-80ea-4a86ebfee9c8', 'RICE', 'Rice', 'bag', 99999999, false, '2027-01-10 14:22:24.564629+00', NULL, 10, 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', NULL, NULL),
+	('d663bb2b-ac6a-4328-9488-3d51e9099e6c', 'TEA', 'Tea', 'tin', 250, false, '2027-01-10 14:22:24.57556+00', '2027-01-10 14:22:24.574+00', 11, 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', NULL, NULL);
 
 INSERT INTO public.refresh_tokens (token_hash, session_id, generation) VALUES
-	('\x928566addf8acb2a3cb0d1a8e7c1562f58f2d56e9db9c9430fae55a957d3317c', '0aa16cf3-190b-4de7-bdf5-30737a82234a', 0),
-	('\x3ec182144aff2810bd1082ab6ba72c78597c21029e08bafb32c5fa12721cf096', '0aa16cf3-190b-4de7-bdf5-30737a82234a', 1);
+	('\xd489b50e0d2ebb9f98ea6694bcbe00a4e41240a78d3426417ea336544633b9a7', '200e6488-9bbf-463b-aeea-a2799374fc9f', 0),
+	('\x6c503f792367a9ddd65c15588587ca420571a244f01c217c92ce2d2e00d934b9', '200e6488-9bbf-463b-aeea-a2799374fc9f', 1);
 
 INSERT INTO public.route_stops (id, route_id, buyer_id, sequence, loading_position, failure_reason, failure_note, failed_by, failed_at, buyer_snapshot) VALUES
-	('47795feb-69a3-48cc-b20c-8c0e0fa25866', '9db8c1d3-44d4-4c20-b713-a27dc4acfa3a', 'd694ef3f-6b3c-45d5-9858-945eb76bdba4', 1, 3, NULL, NULL, NULL, NULL, '{"id": "d694ef3f-6b3c-45d5-9858-945eb76bdba4", "lat": 37.75, "lng": -122.41, "city": "Fernhill", "name": "Closed Kiosk", "notes": null, "phone": null, "address": "1 Main St", "contactName": null}'),
-	('65c4fc52-d25a-4503-a5ec-e5145ee671c9', '9db8c1d3-44d4-4c20-b713-a27dc4acfa3a', '13143d64-5b46-42cd-b272-13a3f5daabb5', 2, 2, 'other', 'Flooded street', '3d09c3e9-b5df-4440-b5b3-f67c6b60228a', '2027-01-10 14:04:59.511+00', '{"id": "13143d64-5b46-42cd-b272-13a3f5daabb5", "lat": 37.78, "lng": -122.41, "city": "Fernhill", "name": "Café Müller", "notes": "Ring twice; it''s the side door", "phone": "+1 555 0100", "address": "1 Example Road", "contactName": "Zoë Example"}'),
-	('deebdba8-d2f2-4185-8277-ea8c58c20ee5', '9db8c1d3-44d4-4c20-b713-a27dc4acfa3a', '61c59f00-7291-4867-ba16-951dcd11df3e', 3, 1, NULL, NULL, NULL, NULL, '{"id": "61c59f00-7291-4867-ba16-951dcd11df3e", "lat": 37.8, "lng": -122.41, "city": "Fernhill", "name": "Harbor Deli", "notes": null, "phone": null, "address": "1 Main St", "contactName": null}'),
-	('8ec56114-b059-4316-b2c6-74a989bac477', '82490692-3809-45be-a8b6-01b10191e1df', '13143d64-5b46-42cd-b272-13a3f5daabb5', 1, 2, NULL, NULL, NULL, NULL, NULL),
-	('b3077eea-049a-4e82-86aa-612604be32f5', '82490692-3809-45be-a8b6-01b10191e1df', '61c59f00-7291-4867-ba16-951dcd11df3e', 2, 1, NULL, NULL, NULL, NULL, NULL),
-	('070346e3-7437-4162-a642-4fde7f9094f0', '3a8b97ab-ce61-4ad0-bfd1-8f35bb04b904', '13143d64-5b46-42cd-b272-13a3f5daabb5', 1, 1, NULL, NULL, NULL, NULL, NULL);
+	('ced54234-ee17-43fd-90ee-a12d558c8625', '36e27b81-ffef-4b7f-bccf-1ac2ad5ed7bb', 'a6e1fc49-e9dc-444e-b8a0-86deb4ba235c', 1, 3, NULL, NULL, NULL, NULL, '{"id": "a6e1fc49-e9dc-444e-b8a0-86deb4ba235c", "lat": 37.75, "lng": -122.41, "city": "Fernhill", "name": "Closed Kiosk", "notes": null, "phone": null, "address": "1 Main St", "contactName": null}'),
+	('058dc6c2-4c6b-4f51-a2d0-53eb2ec137e4', '36e27b81-ffef-4b7f-bccf-1ac2ad5ed7bb', '5f8951ca-9cbf-48f3-9dce-ec4a0697c409', 2, 2, 'other', 'Flooded street', 'b53d2a7f-7a53-495b-9332-b0b82067b383', '2027-01-10 14:22:24.48+00', '{"id": "5f8951ca-9cbf-48f3-9dce-ec4a0697c409", "lat": 37.78, "lng": -122.41, "city": "Fernhill", "name": "Café Müller", "notes": "Ring twice; it''s the side door", "phone": "+1 555 0100", "address": "1 Example Road", "contactName": "Zoë Example"}'),
+	('5e317c07-9659-4bb8-b892-399ab9f1923c', '36e27b81-ffef-4b7f-bccf-1ac2ad5ed7bb', '6cc6c893-ba06-4ea6-ac9d-8b3f2bc7e050', 3, 1, NULL, NULL, NULL, NULL, '{"id": "6cc6c893-ba06-4ea6-ac9d-8b3f2bc7e050", "lat": 37.8, "lng": -122.41, "city": "Fernhill", "name": "Harbor Deli", "notes": null, "phone": null, "address": "1 Main St", "contactName": null}'),
+	('e30c0cda-38a2-4a93-a460-f0eae6f88bf6', 'fcfb5af9-3c94-4737-911d-3dd60b4b3edd', '5f8951ca-9cbf-48f3-9dce-ec4a0697c409', 1, 2, NULL, NULL, NULL, NULL, NULL),
+	('9357732e-83ec-4ff2-89c0-c6c5524e222f', 'fcfb5af9-3c94-4737-911d-3dd60b4b3edd', '6cc6c893-ba06-4ea6-ac9d-8b3f2bc7e050', 2, 1, NULL, NULL, NULL, NULL, NULL),
+	('00a1a75e-1401-4f21-9619-b298908975ce', '3b75632b-cdc2-49aa-a66a-6c88702fd1d4', '5f8951ca-9cbf-48f3-9dce-ec4a0697c409', 1, 1, NULL, NULL, NULL, NULL, NULL);
 
 INSERT INTO public.routes (id, date, driver_id, status, start_lat, start_lng, optimization_failed, total_distance_m, total_duration_s, leg_distances_m, geometry, version, started_at, completed_at, created_at, created_by, idempotency_key, request_hash, batch_index) VALUES
-	('9db8c1d3-44d4-4c20-b713-a27dc4acfa3a', '2026-03-02', '3d09c3e9-b5df-4440-b5b3-f67c6b60228a', 'completed', 37.77, -122.42, false, 14821, 2964, '{3108,4337,2891,4485}', 'o}oeF~cejV~{Bo}@ozD?_|B?nzDn}@', 1, '2027-01-10 14:04:59.459+00', '2027-01-10 14:04:59.552+00', '2027-01-10 14:04:59.395+00', '1177e352-92cb-44e8-bdf3-964322668c0d', NULL, NULL, 0),
-	('82490692-3809-45be-a8b6-01b10191e1df', '2026-03-03', '3d09c3e9-b5df-4440-b5b3-f67c6b60228a', 'in_progress', 37.77, -122.42, false, NULL, NULL, NULL, NULL, 1, '2027-01-10 14:04:59.763+00', NULL, '2027-01-10 14:04:59.722+00', '1177e352-92cb-44e8-bdf3-964322668c0d', NULL, NULL, 0),
-	('3a8b97ab-ce61-4ad0-bfd1-8f35bb04b904', '2026-03-04', '1177e352-92cb-44e8-bdf3-964322668c0d', 'planned', 37.77, -122.42, true, NULL, NULL, NULL, NULL, 1, NULL, NULL, '2027-01-10 14:04:59.883+00', '1177e352-92cb-44e8-bdf3-964322668c0d', NULL, NULL, 0);
+	('36e27b81-ffef-4b7f-bccf-1ac2ad5ed7bb', '2026-03-02', 'b53d2a7f-7a53-495b-9332-b0b82067b383', 'completed', 37.77, -122.42, false, 14821, 2964, '{3108,4337,2891,4485}', 'o}oeF~cejV~{Bo}@ozD?_|B?nzDn}@', 1, '2027-01-10 14:22:24.444+00', '2027-01-10 14:22:24.499+00', '2027-01-10 14:22:24.411+00', 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', NULL, NULL, 0),
+	('fcfb5af9-3c94-4737-911d-3dd60b4b3edd', '2026-03-03', 'b53d2a7f-7a53-495b-9332-b0b82067b383', 'in_progress', 37.77, -122.42, false, NULL, NULL, NULL, NULL, 1, '2027-01-10 14:22:24.619+00', NULL, '2027-01-10 14:22:24.6+00', 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', NULL, NULL, 0),
+	('3b75632b-cdc2-49aa-a66a-6c88702fd1d4', '2026-03-04', 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', 'planned', 37.77, -122.42, true, NULL, NULL, NULL, NULL, 1, NULL, NULL, '2027-01-10 14:22:24.64+00', 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', NULL, NULL, 0);
 
 INSERT INTO public.sessions (id, user_id, created_at, refreshed_at, current_generation, revoked_at) VALUES
-	('57142c56-64ef-4264-a702-bad93f29b0c9', '1177e352-92cb-44e8-bdf3-964322668c0d', '2027-01-10 14:04:57.864+00', '2027-01-10 14:04:57.864+00', 0, NULL),
-	('acd40a23-36e5-42c1-8cb8-52be01543f50', '3d09c3e9-b5df-4440-b5b3-f67c6b60228a', '2027-01-10 14:04:57.949+00', '2027-01-10 14:04:57.949+00', 0, NULL),
-	('0aa16cf3-190b-4de7-bdf5-30737a82234a', '1177e352-92cb-44e8-bdf3-964322668c0d', '2027-01-10 14:04:58.515+00', '2027-01-10 14:04:58.532+00', 1, NULL);
+	('dfb3bee3-0688-4d77-ae12-6af84889e6f8', 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', '2027-01-10 14:22:24.013+00', '2027-01-10 14:22:24.013+00', 0, NULL),
+	('c77f6f10-6896-4412-b474-a7a5684a1340', 'b53d2a7f-7a53-495b-9332-b0b82067b383', '2027-01-10 14:22:24.058+00', '2027-01-10 14:22:24.058+00', 0, NULL),
+	('200e6488-9bbf-463b-aeea-a2799374fc9f', 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', '2027-01-10 14:22:24.205+00', '2027-01-10 14:22:24.213+00', 1, NULL);
 
 INSERT INTO public.sign_in_failures (username_hash, client_address, failure_count, last_failure_at) VALUES
-	('\x7c8ccc86c11654af029457d90fdd9d013ce6fb011ee8fdb1374832268cc8d967', '127.0.0.1', 1, '2027-01-10 14:04:58.644+00'),
-	('\x7c8ccc86c11654af029457d90fdd9d013ce6fb011ee8fdb1374832268cc8d967', '*', 1, '2027-01-10 14:04:58.644+00');
+	('\x7c8ccc86c11654af029457d90fdd9d013ce6fb011ee8fdb1374832268cc8d967', '127.0.0.1', 1, '2027-01-10 14:22:24.241+00'),
+	('\x7c8ccc86c11654af029457d90fdd9d013ce6fb011ee8fdb1374832268cc8d967', '*', 1, '2027-01-10 14:22:24.241+00');
 
 INSERT INTO public.users (id, username, display_name, email, role, active, permissions, password_hash, temporary_password_expires_at, last_sign_in_at, created_at, created_by, idempotency_key, request_hash) VALUES
-	('3d09c3e9-b5df-4440-b5b3-f67c6b60228a', 'marco', 'Marco Example', NULL, 'user', true, '{routes.view,buyers.view,buyers.edit}', '$argon2id$v=19$m=19456,t=2,p=1$0HP+rC6lxfAzcNaA48HZxA$skaVYcwHzZ7YwVkTW7vr6pyMBFnH0z1Jhcay3G7WhEw', NULL, NULL, '2027-01-10 14:04:57.941294+00', NULL, NULL, NULL),
-	('3d3ee876-36d8-4a59-b4e5-b7d1aaf2f285', 'lena', 'Lena Example', NULL, 'user', false, '{orders.view,orders.edit}', '$argon2id$v=19$m=19456,t=2,p=1$eCPL0X8yIlrM81EAsxdxDA$XysbCZJUNJOVKysQ7vyU7EVyTy+SQADACRAm23T/ddk', '2027-01-13 14:04:58.174+00', NULL, '2027-01-10 14:04:58.174+00', '1177e352-92cb-44e8-bdf3-964322668c0d', 'efb88915-3c74-4a8f-ac50-7894aa0dde9d', '5sHzGsVSTWdzdad9ZR16k9rYKc2tN1JV2mzP-IpemyM'),
-	('1177e352-92cb-44e8-bdf3-964322668c0d', 'dana', 'Dana Example', 'dana@example.com', 'admin', true, '{}', '$argon2id$v=19$m=19456,t=2,p=1$e5s9r60b7fn/hRGdBub1ng$Yi31KQfY3tizJu6MkRanDRj21ba6rkxd/nVk0qaGRrY', NULL, '2027-01-10 14:04:58.515+00', '2027-01-10 14:04:57.838386+00', NULL, NULL, NULL);
+	('b53d2a7f-7a53-495b-9332-b0b82067b383', 'marco', 'Marco Example', NULL, 'user', true, '{routes.view,buyers.view,buyers.edit}', '$argon2id$v=19$m=19456,t=2,p=1$wfIa+Fh3ZmdO9tP/LTGe2Q$uGFBGrO1j4cvlTRE+TZM7LLVer9IsPZILktjWdTQfu8', NULL, NULL, '2027-01-10 14:22:24.056706+00', NULL, NULL, NULL),
+	('7f31fd1a-77c2-4007-81e3-a3f5e3c2fb4e', 'lena', 'Lena Example', NULL, 'user', false, '{orders.view,orders.edit}', '$argon2id$v=19$m=19456,t=2,p=1$BuyAuYLP9DxsuJitCreOgg$vqQB5c7YwZkURpbFg87p9P/X/CD26LkvPrcOjreMukM', '2027-01-13 14:22:24.108+00', NULL, '2027-01-10 14:22:24.108+00', 'c1f2a2f8-b6b0-430c-abc1-4f670aee2480', '182e7d03-e41b-4911-a2df-f34834e2d183', '5sHzGsVSTWdzdad9ZR16k9rYKc2tN1JV2mzP-IpemyM'),
+	('c1f2a2f8-b6b0-430c-abc1-4f670aee2480', 'dana', 'Dana Example', 'dana@example.com', 'admin', true, '{}', '$argon2id$v=19$m=19456,t=2,p=1$wYzkpO6b5q2Lb5eyXRepyg$GvI+9iLaBzPHa+cVwEaebLSaiCEn4F7fnZ3lJyCTSNs', NULL, '2027-01-10 14:22:24.205+00', '2027-01-10 14:22:24.012163+00', NULL, NULL, NULL);
 
 SELECT pg_catalog.setval('public.change_revision', 11, true);
 
-SELECT pg_catalog.setval('public.migrations_id_seq', 10, true);
+SELECT pg_catalog.setval('public.migrations_id_seq', 11, true);
 
 ALTER TABLE ONLY public.buyers
     ADD CONSTRAINT buyers_pkey PRIMARY KEY (id);
@@ -516,17 +517,17 @@ CREATE UNIQUE INDEX buyers_idempotency_key ON public.buyers USING btree (created
 
 CREATE INDEX buyers_name_order ON public.buyers USING btree (search_name, id) WHERE (deleted_at IS NULL);
 
-CREATE INDEX buyers_option_search_text ON public.buyers USING gin (option_search_text public.gin_trgm_ops) WITH (fastupdate=off);
+CREATE INDEX buyers_option_search_text ON public.buyers USING gin (option_search_text public.gin_trgm_ops) WITH (fastupdate='on', gin_pending_list_limit='256');
 
-CREATE INDEX buyers_phone_digits ON public.buyers USING gin (phone_digits public.gin_trgm_ops) WITH (fastupdate=off);
+CREATE INDEX buyers_phone_digits ON public.buyers USING gin (phone_digits public.gin_trgm_ops) WITH (fastupdate='on', gin_pending_list_limit='256');
 
 CREATE INDEX buyers_phone_suffix ON public.buyers USING btree (public.get_phone_suffix(phone));
 
 CREATE INDEX buyers_revision ON public.buyers USING btree (revision);
 
-CREATE INDEX buyers_search_name ON public.buyers USING gin (search_name public.gin_trgm_ops) WITH (fastupdate=off);
+CREATE INDEX buyers_search_name ON public.buyers USING gin (search_name public.gin_trgm_ops) WITH (fastupdate='on', gin_pending_list_limit='256');
 
-CREATE INDEX buyers_search_text ON public.buyers USING gin (search_text public.gin_trgm_ops) WITH (fastupdate=off);
+CREATE INDEX buyers_search_text ON public.buyers USING gin (search_text public.gin_trgm_ops) WITH (fastupdate='on', gin_pending_list_limit='256');
 
 CREATE INDEX buyers_without_location ON public.buyers USING btree (search_name, id) WHERE ((deleted_at IS NULL) AND (lat IS NULL));
 
@@ -562,7 +563,7 @@ CREATE UNIQUE INDEX products_product_code_key ON public.products USING btree (lo
 
 CREATE INDEX products_revision ON public.products USING btree (revision);
 
-CREATE INDEX products_search_text ON public.products USING gin (search_text public.gin_trgm_ops) WITH (fastupdate=off);
+CREATE INDEX products_search_text ON public.products USING gin (search_text public.gin_trgm_ops) WITH (fastupdate='on', gin_pending_list_limit='256');
 
 CREATE INDEX refresh_tokens_session_id ON public.refresh_tokens USING btree (session_id);
 
