@@ -65,6 +65,7 @@ test('skipInvalidRows stores the valid rows', async () => {
 const INVALID_ROWS = {
   products: [
     ['A,Oil,tin,"1,250"', /Unit price “1,250” is ambiguous/],
+    [`A,"${'""'.repeat(4_000_000)}",tin,1`, /Name is longer than/],
     ['A,Oil,tin,-1', /Unit price “-1” is negative/],
     ['A,Oil,tin,', /Unit price is missing$/],
     ['A,#N/A,tin,1', /Name “#N\/A” is a formula error/],

@@ -2,8 +2,8 @@ import sql from 'sql-template-tag';
 import {quoteIdentifier} from '../../database/sql-fragments.js';
 
 // Each page is a statement of its own, so a slow client holds no connection.
-const RECORD_PAGE_SIZE = 1000;
-const ORDER_PAGE_SIZE = 200;
+const RECORD_PAGE_SIZE = 250;
+const ORDER_PAGE_SIZE = 50;
 
 const RECORD_COLUMNS = {
   buyers: sql`buyer_code, name, address, city, contact_name, phone, notes, lat, lng`,

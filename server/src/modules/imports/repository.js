@@ -3,7 +3,7 @@ import {isUniqueViolation} from '../../database/database-errors.js';
 import {quoteIdentifier, toSnakeCase} from '../../database/sql-fragments.js';
 import {ApiError} from '../../errors.js';
 
-const PAGE_SIZE = 2000;
+const PAGE_SIZE = 500;
 
 const BUYER_COLUMNS = sql`buyer_code, name, address, city, contact_name, phone, notes, lat, lng`;
 const PRODUCT_COLUMNS = sql`product_code, name, unit, price_cents`;

@@ -4,6 +4,8 @@ import {parsePriceCents} from './parse-price-cents.js';
 
 // Spreadsheet programs keep 15 significant digits; the rest is binary noise.
 const SIGNIFICANT_DIGIT_COUNT = 15;
+// Past every field's limit, so cutting here bounds the work and hides no problem.
+const MAX_CELL_LENGTH = 5000;
 const MAX_QUOTED_LENGTH = 40;
 const TEXT_TYPES = ['code', 'text'];
 const REPLACEMENT_CHARACTER = '\ufffd';
@@ -29,7 +31,8 @@ export function getCellText(cell) {
   if (cell instanceof Date) {
     return cell.toJSON()?.slice(0, 10) ?? '';
   }
-  return normalizeText(removeFormulaEscape(String(cell ?? '').trim()));
+  const text = normalizeText(removeFormulaEscape(String(cell ?? '').trim()));
+  return text.slice(0, MAX_CELL_LENGTH);
 }
 
 export function shortenText(text) {

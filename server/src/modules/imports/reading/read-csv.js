@@ -11,6 +11,8 @@ const OTHER_FORMAT =
 // Some programs write ="0042" to keep the zeros.
 const TEXT_FORMULA = /^\s*="([^"]*)"\s*$/;
 const MAX_HEADER_LINE_LENGTH = 10_000;
+// Empty rows do not count toward the limit, but no spreadsheet has more than this.
+const MAX_SHEET_ROW_COUNT = 2 ** 20;
 
 /** Papa reads it from the header: titles and decimal commas would mislead it. */
 function detectDelimiter(text, fields) {
@@ -25,7 +27,7 @@ function detectDelimiter(text, fields) {
 /** Papa takes a quote for text when a space precedes it, as in `a, "b, c"`. */
 function trimQuotedValues(text, delimiter) {
   const paddedValue = new RegExp(
-    `(^|[${delimiter}])[ \u00a0]*("[^"]*(?:""[^"]*)*")[ \u00a0]*(?=[${delimiter}]|$)`,
+    `(^|[${delimiter}])[ \u00a0]*("[^"]*(?:""[^"]*){0,2000}")[ \u00a0]*(?=[${delimiter}]|$)`,
     'gm',
   );
   return text.replace(paddedValue, '$1$2');
@@ -45,6 +47,9 @@ export function readSheets(bytes, fields) {
     newline: '\n',
     step({data, errors}) {
       rowNumber++;
+      if (rowNumber > MAX_SHEET_ROW_COUNT) {
+        throw createRefusal('too_many_rows');
+      }
       if (errors.length > 0) {
         throw createRefusal('unbalanced_quote', {rowNumber});
       }
