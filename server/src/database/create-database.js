@@ -8,6 +8,8 @@ const IDLE_TIMEOUT_MS = 300_000;
 const SESSION_SETTINGS = `
   -- Compiling takes longer than any of these queries does without it.
   SET jit = off;
+  -- Every search reads the pending list of its index, so a write keeps it short.
+  SET gin_pending_list_limit = '128kB';
   -- The default of 4 describes a spinning disk, and prefers reading whole tables.
   SET random_page_cost = 1.1;
   -- Frees the locks of a server process that lost its network in a transaction.

@@ -1,13 +1,14 @@
 import sql from 'sql-template-tag';
 import {quoteIdentifier} from '../../database/sql-fragments.js';
+import {BUYER_COLUMNS, PRODUCT_COLUMNS} from '../imports/repository.js';
 
 // Each page is a statement of its own, so a slow client holds no connection.
 const RECORD_PAGE_SIZE = 250;
 const ORDER_PAGE_SIZE = 50;
 
 const RECORD_COLUMNS = {
-  buyers: sql`buyer_code, name, address, city, contact_name, phone, notes, lat, lng`,
-  products: sql`product_code, name, unit, price_cents, active`,
+  buyers: BUYER_COLUMNS,
+  products: sql`${PRODUCT_COLUMNS}, active`,
 };
 
 export async function countRecords(executor, resource) {

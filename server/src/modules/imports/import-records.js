@@ -8,7 +8,11 @@ import {listColumnProblems} from './list-column-problems.js';
 import {planImport} from './plan-import.js';
 import {PRODUCT_RULES} from './product-rules.js';
 import {readTable} from './read-table.js';
-import {insertRecords, updateRecords} from './repository.js';
+import {
+  enlargePendingLists,
+  insertRecords,
+  updateRecords,
+} from './repository.js';
 
 const RESOURCE_RULES = {buyers: BUYER_RULES, products: PRODUCT_RULES};
 
@@ -23,6 +27,7 @@ function parseColumnFields(columnFields, fields) {
 }
 
 async function storePlan(transaction, resource, plan, createdBy) {
+  await enlargePendingLists(transaction);
   for (const rows of splitIntoBatches(plan.updated)) {
     const changes = rows.map(row => ({
       id: row.record.id,
