@@ -5,8 +5,8 @@ import {decodeText} from './decode-text.js';
 import {findHeaderRow, HEADER_SEARCH_ROW_COUNT} from './match-headers.js';
 
 // PDF, HTML, XML, JSON and RTF, or a run of control characters, as binary files have.
-// eslint-disable-next-line no-control-regex
 const OTHER_FORMAT =
+  // eslint-disable-next-line no-control-regex
   /^\s*(%PDF|<[!?a-z]|{|\[\s*[{["])|^(.{0,50}[\0-\x08]){3}/is;
 // Some programs write ="0042" to keep the zeros.
 const TEXT_FORMULA = /^\s*="([^"]*)"\s*$/;
