@@ -20,3 +20,13 @@ test('does not run a cleared callback', () => {
 
   expect(callback).not.toHaveBeenCalled();
 });
+
+test('returns the time zone that Intl resolves', () => {
+  jest.useRealTimers();
+  const resolvedOptions = jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions')
+    .mockReturnValueOnce({timeZone: 'Asia/Kathmandu'});
+
+  expect(clock.getTimeZone()).toBe('Asia/Kathmandu');
+  resolvedOptions.mockRestore();
+});

@@ -1,8 +1,13 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {addUser, backend} from '../support/backend';
 import {addBuyer, addLocatedBuyer, addOrder} from '../support/fixtures';
-import {fillField, openTab, pressButton} from '../support/interactions';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressControl,
+} from '../support/interactions';
 import {goOffline, launchAppAs, waitForFirstSync} from '../support/launchApp';
 import {
   addBuyerEditor,
@@ -67,6 +72,24 @@ describe('detail', () => {
     ]) {
       expect(queryButton(name)).toBeDisabled();
     }
+  });
+
+  test('Navigate opens the map app that was chosen in Settings', async () => {
+    const buyer = await addLocatedBuyer();
+    const phone = await launchAppAs(await addBuyerEditor());
+    await pressButton('Settings');
+    await pressButton(/^Map app/);
+    await pressControl('radio', /^Waze/);
+    await pressButton('Back');
+    await openBuyer(buyer);
+
+    await pressButton('Navigate');
+
+    await waitFor(() =>
+      expect(phone.urlLauncher.openedUrls).toEqual([
+        expect.stringContaining('waze'),
+      ]),
+    );
   });
 
   test('recent orders are those of this buyer', async () => {

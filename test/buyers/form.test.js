@@ -1,13 +1,12 @@
 import {screen} from '@testing-library/react-native';
 
-import {backend} from '../support/backend';
+import {addUser, backend} from '../support/backend';
 import {addBuyer, addLocatedBuyer} from '../support/fixtures';
 import {fillField, pressButton} from '../support/interactions';
 import {goOffline, launchAppAs} from '../support/launchApp';
 import {addBuyerEditor, openBuyer, readStoredBuyer} from './buyerSteps';
 
-async function fillNewBuyer(textsByLabel) {
-  const phone = await launchAppAs(await addBuyerEditor());
+async function fillBuyerForm(textsByLabel) {
   await pressButton('Add buyer');
   const texts = {
     Name: 'Tin Roof Coffee',
@@ -18,6 +17,11 @@ async function fillNewBuyer(textsByLabel) {
   for (const [label, text] of Object.entries(texts)) {
     await fillField(label, text);
   }
+}
+
+async function fillNewBuyer(textsByLabel) {
+  const phone = await launchAppAs(await addBuyerEditor());
+  await fillBuyerForm(textsByLabel);
   return phone;
 }
 
@@ -123,6 +127,25 @@ describe('a similar buyer', () => {
       await screen.findByText('It has a similar name in the same city.'),
     ).toBeOnTheScreen();
   });
+});
+
+test('a similar buyer can be used for the order that was adding a new one', async () => {
+  await addBuyer({name: 'Juniper Market', phone: '(415) 555-0142'});
+  await launchAppAs(
+    await addUser({permissions: ['orders.edit', 'buyers.edit']}),
+  );
+  await pressButton('New order');
+  await pressButton('Choose a buyer');
+  await fillBuyerForm({Phone: '415-555-0142'});
+  await pressButton('Save buyer');
+
+  await pressButton('Use Juniper Market instead');
+  await pressButton('Done');
+
+  expect(
+    await screen.findByRole('button', {name: 'Buyer, Juniper Market'}),
+  ).toBeOnTheScreen();
+  expect(await listStoredBuyers()).toHaveLength(1);
 });
 
 test('saving again after a lost response stores one buyer', async () => {

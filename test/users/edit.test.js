@@ -7,10 +7,10 @@ import {goOffline} from '../support/launchApp';
 import {getStoredUser, launchUserForm} from './userSteps';
 
 /** The action and the button of its dialog share a label. */
-async function confirmAction(label) {
+async function confirmAction(label, confirmLabel = label) {
   await pressButton(label);
   await screen.findByRole('button', {name: 'Cancel'});
-  await pressButton(label);
+  await pressButton(confirmLabel);
 }
 
 async function addDriverWithRoute() {
@@ -84,7 +84,7 @@ describe('another user', () => {
     const user = await addUser();
     await launchUserForm(user);
 
-    await confirmAction('Delete user');
+    await confirmAction('Delete user', 'Delete');
 
     await screen.findByRole('radio', {name: 'Active, 1'});
     await expect(getStoredUser(user)).rejects.toThrow('404');
@@ -93,7 +93,7 @@ describe('another user', () => {
   test('Delete says when it disabled a user with history instead', async () => {
     await launchUserForm(await addDriverWithRoute());
 
-    await confirmAction('Delete user');
+    await confirmAction('Delete user', 'Delete');
 
     expect(await screen.findByText('User disabled instead')).toBeOnTheScreen();
   });

@@ -8,6 +8,7 @@ import {strings} from '../../constants/strings';
 import {radii, spacing} from '../../constants/theme';
 import {useSession} from '../../hooks/useSession';
 import {parseCoordinates} from '../../utils/parseCoordinates';
+import {FieldPair} from '../FieldPair/FieldPair';
 import {FormTextField} from '../FormTextField/FormTextField';
 import {LocationMap} from '../LocationMap/LocationMap';
 import {OfflineBanner} from '../OfflineBanner/OfflineBanner';
@@ -60,7 +61,7 @@ export const CoordinatesForm = observer(function CoordinatesForm({
         onChangeText={fillFromPastedText}
         error={hasPasteError ? coordinates.linkWithoutCoordinates : undefined}
       />
-      <View style={styles.row}>
+      <FieldPair>
         <FormTextField
           form={form}
           name="lat"
@@ -68,7 +69,6 @@ export const CoordinatesForm = observer(function CoordinatesForm({
           label={coordinates.lat}
           placeholder={coordinates.latPlaceholder}
           keyboardType={DEGREES_KEYBOARD}
-          style={styles.field}
         />
         <FormTextField
           form={form}
@@ -77,9 +77,8 @@ export const CoordinatesForm = observer(function CoordinatesForm({
           placeholder={coordinates.lngPlaceholder}
           keyboardType={DEGREES_KEYBOARD}
           returnKeyType="done"
-          style={styles.field}
         />
-      </View>
+      </FieldPair>
       {location && (
         <View style={styles.mapFrame}>
           <LocationMap {...location} style={styles.map} />
@@ -98,8 +97,6 @@ export const CoordinatesForm = observer(function CoordinatesForm({
 });
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: spacing.sm},
-  field: {flex: 1},
   mapFrame: {borderRadius: radii.card, overflow: 'hidden'},
   map: {height: 136},
   save: {marginTop: spacing.xs},

@@ -28,7 +28,7 @@ export function FilterChip({
   style,
 }) {
   const {colors} = useAppTheme();
-  const hasCount = Number.isFinite(count);
+  const countText = count?.toLocaleString('en-US');
   const unselectedColor = isDisabled ? 'onSurfaceVariant' : 'onSurface';
   const contentColor = isSelected ? 'inverseOnSurface' : unselectedColor;
   const chipColors = isSelected
@@ -42,7 +42,7 @@ export function FilterChip({
   return (
     <Pressable
       role="radio"
-      aria-label={hasCount ? `${label}, ${count}` : label}
+      aria-label={countText ? `${label}, ${countText}` : label}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
@@ -62,7 +62,7 @@ export function FilterChip({
           style={styles.label}>
           {label}
         </ThemedText>
-        {hasCount && <ThemedText color={contentColor}>{count}</ThemedText>}
+        {countText && <ThemedText color={contentColor}>{countText}</ThemedText>}
       </View>
     </Pressable>
   );

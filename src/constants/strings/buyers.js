@@ -51,7 +51,6 @@ export const buyers = {
     title: 'Delete this buyer?',
     message: name =>
       `${name} leaves the directory for everyone. Archived orders and past routes keep the name.`,
-    confirm: 'Delete',
     done: 'Buyer deleted',
     hasOpenOrders: 'A buyer with open orders can’t be deleted.',
   },
@@ -86,5 +85,7 @@ export const buyers = {
       similar_name: 'It has a similar name in the same city.',
     },
     severalReasons: 'They share this phone number or have a similar name.',
+    select: 'Use',
+    selectLabel: name => `Use ${name} instead`,
   },
 };

@@ -3,6 +3,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  delete: 'Delete',
   done: 'Done',
   retry: 'Retry',
   settings: 'Settings',

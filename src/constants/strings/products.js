@@ -50,15 +50,15 @@ export const products = {
   removal: {
     action: 'Delete product',
     deleted: {
-      title: name => `Delete ${name}?`,
-      message: 'It leaves the catalog for everyone. This can’t be undone.',
-      confirm: 'Delete',
+      title: 'Delete this product?',
+      message: name =>
+        `${name} leaves the catalog for everyone. This can’t be undone.`,
       toast: {title: 'Product deleted'},
     },
     deactivated: {
-      title: name => `Deactivate ${name}?`,
-      message:
-        'It’s on existing orders, so it’s deactivated instead of deleted. It can be reactivated later.',
+      title: 'Deactivate this product?',
+      message: name =>
+        `${name} is on existing orders, so it’s deactivated instead of deleted. It can be reactivated later.`,
       confirm: 'Deactivate',
       toast: {
         title: 'Product deactivated',

@@ -1,17 +1,15 @@
-/** Until its feed has been read, an empty cache says nothing about the directory. */
-function createCacheReader(readBuyers) {
-  return async ({cache}, params) =>
-    (await cache.buyers.readCursor()) ? readBuyers(cache.buyers, params) : null;
-}
+import {createFeedReader} from '../requests/createFeedReader';
 
 /** Parameters: `{q, needsLocation}`. */
 export const buyerListQuery = {
-  readCache: createCacheReader((buyers, params) => buyers.listBuyers(params)),
+  readCache: createFeedReader('buyers', (buyers, params) =>
+    buyers.listBuyers(params),
+  ),
   readServer: ({api}, params) => api.buyers.listBuyers(params),
 };
 
 export const buyerCountsQuery = {
-  readCache: createCacheReader(buyers => buyers.countBuyers()),
+  readCache: createFeedReader('buyers', buyers => buyers.countBuyers()),
   readServer: ({api}) => api.buyers.countBuyers(),
 };
 

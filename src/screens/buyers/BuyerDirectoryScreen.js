@@ -1,16 +1,14 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 
 import {DirectoryList} from '../../components/DirectoryList/DirectoryList';
 import {EmptyListView} from '../../components/EmptyListView/EmptyListView';
-import {FilterChip} from '../../components/FilterChip/FilterChip';
+import {FilterChipGroup} from '../../components/FilterChipGroup/FilterChipGroup';
 import {FloatingActionButton} from '../../components/FloatingActionButton/FloatingActionButton';
 import {ScreenContainer} from '../../components/ScreenContainer/ScreenContainer';
 import {PERMISSIONS} from '../../constants/permissions';
 import {SCREENS} from '../../constants/screenNames';
 import {strings} from '../../constants/strings';
-import {spacing} from '../../constants/theme';
 import {usePagedList, useRemoteRecord} from '../../hooks/useQuery';
 import {useSearchText} from '../../hooks/useSearchText';
 import {useSession} from '../../hooks/useSession';
@@ -53,22 +51,24 @@ export const BuyerDirectoryScreen = observer(function BuyerDirectoryScreen({
   const canAdd = session.hasPermission(PERMISSIONS.buyersEdit);
 
   const filters = (
-    <View role="radiogroup" style={styles.filters}>
-      <FilterChip
-        label={directory.allFilter}
-        count={counts.data?.allCount}
-        isSelected={!needsLocation}
-        onPress={() => setNeedsLocation(false)}
-      />
-      <FilterChip
-        label={directory.needsLocationFilter}
-        count={counts.data?.needsLocationCount}
-        icon="map-marker-off"
-        iconColor="warning"
-        isSelected={needsLocation}
-        onPress={() => setNeedsLocation(true)}
-      />
-    </View>
+    <FilterChipGroup
+      options={[
+        {
+          value: false,
+          label: directory.allFilter,
+          count: counts.data?.allCount,
+        },
+        {
+          value: true,
+          label: directory.needsLocationFilter,
+          count: counts.data?.needsLocationCount,
+          icon: 'map-marker-off',
+          iconColor: 'warning',
+        },
+      ]}
+      value={needsLocation}
+      onChange={setNeedsLocation}
+    />
   );
 
   return (
@@ -101,8 +101,4 @@ export const BuyerDirectoryScreen = observer(function BuyerDirectoryScreen({
       )}
     </ScreenContainer>
   );
-});
-
-const styles = StyleSheet.create({
-  filters: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
 });

@@ -28,10 +28,14 @@ const ExistingBuyerForm = observer(function ExistingBuyerForm({
 export function BuyerEditScreen({navigation, route}) {
   const {buyerId, returnScreen} = route.params ?? {};
 
+  function returnBuyer(buyer) {
+    navigation.popTo(returnScreen, {buyer}, {merge: true});
+  }
+
   function closeScreen(buyer) {
     showToast({title: form.saved});
     if (returnScreen) {
-      navigation.popTo(returnScreen, {buyer}, {merge: true});
+      returnBuyer(buyer);
     } else if (buyerId) {
       navigation.goBack();
     } else {
@@ -42,6 +46,10 @@ export function BuyerEditScreen({navigation, route}) {
   return buyerId ? (
     <ExistingBuyerForm buyerId={buyerId} onSaved={closeScreen} />
   ) : (
-    <BuyerForm title={form.newTitle} onSaved={closeScreen} />
+    <BuyerForm
+      title={form.newTitle}
+      onSaved={closeScreen}
+      onSelectSimilar={returnScreen && returnBuyer}
+    />
   );
 }

@@ -1,11 +1,9 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-
+import {FieldPair} from '../../components/FieldPair/FieldPair';
 import {FormTextField} from '../../components/FormTextField/FormTextField';
 import {strings} from '../../constants/strings';
-import {spacing} from '../../constants/theme';
 
-/** Below this width per unit of font scale, a paired field's label would wrap. */
-const MIN_TWO_COLUMN_WIDTH = 375;
+/** The label of the customer number needs more than half of a row. */
+const PAIR_LAYOUT = {minRowWidth: 375, widthRatio: 4 / 3};
 
 function BuyerField({name, ...fieldProps}) {
   return (
@@ -19,22 +17,11 @@ function BuyerField({name, ...fieldProps}) {
   );
 }
 
-function FieldPair({children: [firstField, secondField]}) {
-  const {width, fontScale} = useWindowDimensions();
-  const isRow = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
-  return (
-    <View style={isRow ? styles.row : styles.column}>
-      <View style={isRow && styles.firstCell}>{firstField}</View>
-      <View style={isRow && styles.secondCell}>{secondField}</View>
-    </View>
-  );
-}
-
 export function BuyerFields({form}) {
   return (
     <>
       <BuyerField form={form} name="name" nextName="contactName" />
-      <FieldPair>
+      <FieldPair {...PAIR_LAYOUT}>
         <BuyerField
           form={form}
           name="contactName"
@@ -50,7 +37,7 @@ export function BuyerFields({form}) {
         />
       </FieldPair>
       <BuyerField form={form} name="address" nextName="city" />
-      <FieldPair>
+      <FieldPair {...PAIR_LAYOUT}>
         <BuyerField form={form} name="city" nextName="buyerCode" />
         <BuyerField
           form={form}
@@ -72,10 +59,3 @@ export function BuyerFields({form}) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: spacing.sm},
-  column: {gap: spacing.md},
-  firstCell: {flex: 3},
-  secondCell: {flex: 4},
-});

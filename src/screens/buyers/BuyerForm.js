@@ -1,11 +1,11 @@
 import isEmpty from 'lodash/isEmpty';
-import pickBy from 'lodash/pickBy';
 import {useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 
 import {FormScreen} from '../../components/FormScreen/FormScreen';
 import {strings} from '../../constants/strings';
 import {useRecordForm} from '../../hooks/useRecordForm';
+import {pickChangedFields} from '../../utils/pickChangedFields';
 import {BuyerFields} from './BuyerFields';
 import {buyerSchema, toFormValues} from './buyerSchema';
 import {SimilarBuyersBanner} from './SimilarBuyersBanner';
@@ -13,17 +13,16 @@ import {useSimilarBuyerCheck} from './useSimilarBuyerCheck';
 
 const text = strings.buyers.form;
 
-/** Edits `buyer`, or creates one without it. */
-export function BuyerForm({buyer, title, onSaved}) {
+/**
+ * Edits `buyer`, or creates one without it. With `onSelectSimilar`, a similar
+ * buyer can be taken in place of the new one.
+ */
+export function BuyerForm({buyer, title, onSaved, onSelectSimilar}) {
   const [defaultValues] = useState(() => toFormValues(buyer));
   const scrollRef = useRef(null);
 
-  // Untouched fields are not sent, which keeps a colleague's changes to them.
   function updateRecord(api, values, buyerId) {
-    const changes = pickBy(
-      values,
-      (value, name) => !buyer || value !== defaultValues[name],
-    );
+    const changes = pickChangedFields(values, buyer && defaultValues);
     return isEmpty(changes) ? buyer : api.buyers.changeBuyer(buyerId, changes);
   }
 
@@ -48,6 +47,10 @@ export function BuyerForm({buyer, title, onSaved}) {
   );
   const hasSimilarBuyers = similarBuyers.length > 0;
 
+  function selectSimilarBuyer(similarBuyer) {
+    recordForm.closeForm(() => onSelectSimilar(similarBuyer));
+  }
+
   return (
     <FormScreen
       title={title}
@@ -55,7 +58,12 @@ export function BuyerForm({buyer, title, onSaved}) {
       saveLabel={hasSimilarBuyers ? text.saveAsNew : text.save}
       onSave={buyer ? recordForm.submitForm : checkThenSubmit}
       scrollRef={scrollRef}>
-      {hasSimilarBuyers && <SimilarBuyersBanner buyers={similarBuyers} />}
+      {hasSimilarBuyers && (
+        <SimilarBuyersBanner
+          buyers={similarBuyers}
+          onSelect={onSelectSimilar && selectSimilarBuyer}
+        />
+      )}
       <BuyerFields form={recordForm.form} />
     </FormScreen>
   );

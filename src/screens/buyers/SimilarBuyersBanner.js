@@ -4,15 +4,42 @@ import {AlertBanner} from '../../components/AlertBanner/AlertBanner';
 import {IconTile} from '../../components/IconTile/IconTile';
 import {ListCard} from '../../components/ListCard/ListCard';
 import {ListRow} from '../../components/ListRow/ListRow';
+import {ThemedText} from '../../components/ThemedText/ThemedText';
 import {SCREENS} from '../../constants/screenNames';
 import {strings} from '../../constants/strings';
 import {formatAddress} from '../../utils/formatAddress';
 
 const {similar} = strings.buyers;
 
-/** Lists the likely duplicates of a new buyer. Opening one keeps the form below it. */
-export function SimilarBuyersBanner({buyers}) {
+function SimilarBuyerRow({buyer, hasDivider, onSelect}) {
   const navigation = useNavigation();
+  const actionProps = onSelect
+    ? {
+        'aria-label': similar.selectLabel(buyer.name),
+        trailing: (
+          <ThemedText variant="labelLarge" color="primary">
+            {similar.select}
+          </ThemedText>
+        ),
+        onPress: () => onSelect(buyer),
+      }
+    : {
+        hasChevron: true,
+        onPress: () => navigation.push(SCREENS.buyerView, {buyerId: buyer.id}),
+      };
+  return (
+    <ListRow
+      hasDivider={hasDivider}
+      leading={<IconTile name={buyer.name} colorKey={buyer.id} />}
+      title={buyer.name}
+      support={formatAddress(buyer)}
+      {...actionProps}
+    />
+  );
+}
+
+/** Lists the likely duplicates of a new buyer. Without `onSelect`, a row opens its buyer above the form. */
+export function SimilarBuyersBanner({buyers, onSelect}) {
   return (
     <AlertBanner
       tone="warning"
@@ -24,16 +51,11 @@ export function SimilarBuyersBanner({buyers}) {
       }>
       <ListCard tone="surface">
         {buyers.map((buyer, index) => (
-          <ListRow
+          <SimilarBuyerRow
             key={buyer.id}
-            hasChevron
+            buyer={buyer}
             hasDivider={index > 0}
-            leading={<IconTile name={buyer.name} colorKey={buyer.id} />}
-            title={buyer.name}
-            support={formatAddress(buyer)}
-            onPress={() =>
-              navigation.push(SCREENS.buyerView, {buyerId: buyer.id})
-            }
+            onSelect={onSelect}
           />
         ))}
       </ListCard>

@@ -1,14 +1,12 @@
 import {observer} from 'mobx-react-lite';
-import {useEffect, useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 
-import {FilterChip} from '../../components/FilterChip/FilterChip';
+import {DirectoryList} from '../../components/DirectoryList/DirectoryList';
+import {FilterChipGroup} from '../../components/FilterChipGroup/FilterChipGroup';
 import {FloatingActionButton} from '../../components/FloatingActionButton/FloatingActionButton';
-import {PagedList} from '../../components/PagedList/PagedList';
 import {ScreenContainer} from '../../components/ScreenContainer/ScreenContainer';
-import {SearchField} from '../../components/SearchField/SearchField';
 import {SectionHeading} from '../../components/SectionHeading/SectionHeading';
-import {FIELD_LIMITS} from '../../constants/fieldLimits';
 import {PERMISSIONS} from '../../constants/permissions';
 import {SCREENS} from '../../constants/screenNames';
 import {strings} from '../../constants/strings';
@@ -26,25 +24,6 @@ import {ProductRow} from './ProductRow';
 
 const {catalog} = strings.products;
 
-function ActivityFilter({counts, active, onChange}) {
-  return (
-    <View role="radiogroup" style={styles.filters}>
-      <FilterChip
-        label={catalog.activeFilter}
-        count={counts?.activeCount}
-        isSelected={active}
-        onPress={() => onChange(true)}
-      />
-      <FilterChip
-        label={catalog.inactiveFilter}
-        count={counts?.inactiveCount}
-        isSelected={!active}
-        onPress={() => onChange(false)}
-      />
-    </View>
-  );
-}
-
 export const ProductCatalogScreen = observer(function ProductCatalogScreen({
   navigation,
 }) {
@@ -53,22 +32,28 @@ export const ProductCatalogScreen = observer(function ProductCatalogScreen({
   const [active, setActive] = useState(true);
   const list = usePagedList(productListQuery, {q, active});
   const counts = useRemoteRecord(productCountsQuery);
-  const listRef = useRef(null);
   const canAdd = session.hasPermission(PERMISSIONS.productsEdit);
   const hasInactiveProducts = counts.data?.inactiveCount > 0;
   const hasFilter = hasInactiveProducts || !active;
 
-  useEffect(() => {
-    listRef.current.scrollToOffset({offset: 0, animated: false});
-  }, [q, active]);
-
-  // Pulling the list down also updates the counts and the offline copy.
-  useEffect(() => {
-    if (list.isRefreshing) {
-      counts.refresh();
-      session.sync.pullResources(['products']);
-    }
-  }, [list.isRefreshing, counts, session]);
+  const filters = hasFilter && (
+    <FilterChipGroup
+      options={[
+        {
+          value: true,
+          label: catalog.activeFilter,
+          count: counts.data?.activeCount,
+        },
+        {
+          value: false,
+          label: catalog.inactiveFilter,
+          count: counts.data?.inactiveCount,
+        },
+      ]}
+      value={active}
+      onChange={setActive}
+    />
+  );
 
   const heading = !hasFilter && counts.data && list.items.length > 0 && (
     <SectionHeading
@@ -83,23 +68,12 @@ export const ProductCatalogScreen = observer(function ProductCatalogScreen({
       variant="tab"
       title={strings.common.tabs.products}
       action={<SpreadsheetMenu resource="products" />}>
-      <View style={styles.controls}>
-        <SearchField
-          placeholder={catalog.search}
-          maxLength={FIELD_LIMITS.searchLength}
-          {...searchFieldProps}
-        />
-        {hasFilter && (
-          <ActivityFilter
-            counts={counts.data}
-            active={active}
-            onChange={setActive}
-          />
-        )}
-      </View>
-      <PagedList
-        ref={listRef}
+      <DirectoryList
         list={list}
+        counts={counts}
+        resourceName="products"
+        searchFieldProps={{placeholder: catalog.search, ...searchFieldProps}}
+        filters={filters}
         header={heading}
         renderRow={(product, position) => (
           <ProductRow product={product} {...position} />
@@ -124,11 +98,5 @@ export const ProductCatalogScreen = observer(function ProductCatalogScreen({
 });
 
 const styles = StyleSheet.create({
-  controls: {
-    gap: spacing.sm,
-    paddingTop: spacing.xs,
-    paddingHorizontal: spacing.lg,
-  },
-  filters: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
   heading: {paddingTop: spacing.md, paddingBottom: 0},
 });

@@ -1,7 +1,8 @@
 import {observer} from 'mobx-react-lite';
 import {useFormState} from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
+import {FieldPair} from '../../components/FieldPair/FieldPair';
 import {FormTextField} from '../../components/FormTextField/FormTextField';
 import {IconLabel} from '../../components/IconLabel/IconLabel';
 import {ListCard} from '../../components/ListCard/ListCard';
@@ -37,14 +38,13 @@ export const ProductFields = observer(function ProductFields({
         nextName="unit"
         label={text.name}
       />
-      <View style={styles.row}>
+      <FieldPair>
         <FormTextField
           form={form}
           name="unit"
           nextName="priceCents"
           label={text.unit}
           placeholder={text.unitPlaceholder}
-          style={styles.field}
         />
         <FormTextField
           form={form}
@@ -54,9 +54,8 @@ export const ProductFields = observer(function ProductFields({
           placeholder={text.pricePlaceholder}
           keyboardType="decimal-pad"
           returnKeyType="done"
-          style={styles.field}
         />
-      </View>
+      </FieldPair>
       {hasOrderLines && (
         <IconLabel icon="information-outline" label={text.priceNote} />
       )}
@@ -66,6 +65,4 @@ export const ProductFields = observer(function ProductFields({
 
 const styles = StyleSheet.create({
   card: {gap: spacing.lg},
-  row: {flexDirection: 'row', gap: spacing.md},
-  field: {flex: 1},
 });

@@ -14,6 +14,7 @@ import {strings} from '../../constants/strings';
 import {spacing} from '../../constants/theme';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useSession} from '../../hooks/useSession';
+import {joinFacts} from '../../utils/joinFacts';
 import {useReactivation} from './useReactivation';
 
 const {inactive} = strings.products;
@@ -82,7 +83,7 @@ export const ProductRow = observer(function ProductRow({
         }
         title={product.name}
         titleLines={isStatic ? 0 : 2}
-        support={details.join(' · ')}
+        support={joinFacts(...details)}
         trailing={!canReactivate && priceText}
         onPress={canOpen ? openProduct : undefined}
         style={styles.row}>

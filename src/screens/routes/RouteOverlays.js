@@ -1,8 +1,8 @@
 import {BuyerCaptureSheet} from '../../components/BuyerCaptureSheet/BuyerCaptureSheet';
+import {MapAppSheet} from '../../components/MapAppSheet/MapAppSheet';
 import {CancelRouteDialog} from './CancelRouteDialog';
 import {ChangeDriverSheet} from './ChangeDriverSheet';
 import {CompleteRouteDialog} from './CompleteRouteDialog';
-import {MapAppSheet} from './mapLinks/MapAppSheet';
 import {NavigationSheet} from './mapLinks/NavigationSheet';
 import {RouteMenuSheet} from './RouteMenuSheet';
 import {FailureSheet} from './stopSheet/FailureSheet';
@@ -71,7 +71,8 @@ export function RouteOverlays({
       />
       <MapAppSheet
         {...getOverlayProps('mapApp')}
-        routeNavigation={routeNavigation}
+        selection={routeNavigation.selection}
+        onChoose={routeNavigation.chooseMapApp}
       />
       <CompleteRouteDialog {...getOverlayProps('complete')} {...routeProps} />
       <ChangeDriverSheet {...getOverlayProps('driver')} {...routeProps} />

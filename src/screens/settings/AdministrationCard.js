@@ -9,13 +9,14 @@ import {useRemoteRecord} from '../../hooks/useQuery';
 import {useSession} from '../../hooks/useSession';
 import {formatTimeZone} from '../../models/settings/regionalOptions';
 import {userCountsQuery} from '../../models/settings/settingsQueries';
+import {joinFacts} from '../../utils/joinFacts';
 import {SettingsLinkRow} from './SettingsLinkRow';
 
 const {administration, depot, organization} = strings.settings;
 
 function summarizeOrganization({currencyCode, timeZone, distanceUnit}) {
   const unitName = organization.distanceUnits[distanceUnit].toLowerCase();
-  return [currencyCode, formatTimeZone(timeZone), unitName].join(' · ');
+  return joinFacts(currencyCode, formatTimeZone(timeZone), unitName);
 }
 
 export const AdministrationCard = observer(function AdministrationCard() {

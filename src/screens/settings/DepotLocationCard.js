@@ -1,17 +1,15 @@
-import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {CoordinatesSheet} from '../../components/CoordinatesSheet/CoordinatesSheet';
 import {IconTile} from '../../components/IconTile/IconTile';
 import {ListCard} from '../../components/ListCard/ListCard';
 import {ListRow} from '../../components/ListRow/ListRow';
+import {LocationActions} from '../../components/LocationActions/LocationActions';
 import {LocationCaptureSheet} from '../../components/LocationCaptureSheet/LocationCaptureSheet';
 import {LocationMap} from '../../components/LocationMap/LocationMap';
-import {RowDivider} from '../../components/RowDivider/RowDivider';
-import {ThemedButton} from '../../components/ThemedButton/ThemedButton';
 import {strings} from '../../constants/strings';
-import {useSession} from '../../hooks/useSession';
+import {formatCoordinates} from '../../utils/formatCoordinates';
 
 const text = strings.settings.depot;
 
@@ -20,7 +18,7 @@ function DepotSummary({location}) {
     return (
       <ListRow
         isSpacious
-        leading={<IconTile icon="map-marker-off-outline" tone="warning" />}
+        leading={<IconTile icon="map-marker-off" tone="warning" />}
         title={text.missingTitle}
         support={text.missingMessage}
       />
@@ -29,20 +27,13 @@ function DepotSummary({location}) {
   return (
     <>
       <LocationMap {...location} markerKind="depot" style={styles.map} />
-      <ListRow
-        title={`${location.lat.toFixed(5)}, ${location.lng.toFixed(5)}`}
-        support={text.purpose}
-      />
+      <ListRow title={formatCoordinates(location)} support={text.purpose} />
     </>
   );
 }
 
 /** Shows `location`, and calls `onChange({lat, lng})` with a captured or typed one. */
-export const DepotLocationCard = observer(function DepotLocationCard({
-  location,
-  onChange,
-}) {
-  const {isOffline} = useSession();
+export function DepotLocationCard({location, onChange}) {
   const [openSheetName, setOpenSheetName] = useState(null);
   const closeSheet = () => setOpenSheetName(null);
 
@@ -60,27 +51,10 @@ export const DepotLocationCard = observer(function DepotLocationCard({
   return (
     <ListCard style={styles.card}>
       <DepotSummary location={location} />
-      <View>
-        <RowDivider />
-        <ThemedButton
-          variant="text"
-          icon="crosshairs-gps"
-          label={text.capture}
-          isDisabled={isOffline}
-          onPress={() => setOpenSheetName('capture')}
-        />
-      </View>
-      <View>
-        <RowDivider />
-        <ThemedButton
-          variant="text"
-          tone="neutral"
-          icon="keyboard-outline"
-          label={text.enter}
-          isDisabled={isOffline}
-          onPress={() => setOpenSheetName('coordinates')}
-        />
-      </View>
+      <LocationActions
+        onCapture={() => setOpenSheetName('capture')}
+        onEnter={() => setOpenSheetName('coordinates')}
+      />
       <LocationCaptureSheet
         isVisible={openSheetName === 'capture'}
         subtitle={text.captureSubtitle}
@@ -92,7 +66,7 @@ export const DepotLocationCard = observer(function DepotLocationCard({
       />
     </ListCard>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: {overflow: 'hidden'},

@@ -1,6 +1,7 @@
 import {useController} from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
+import {FieldPair} from '../../components/FieldPair/FieldPair';
 import {FormTextField} from '../../components/FormTextField/FormTextField';
 import {IconLabel} from '../../components/IconLabel/IconLabel';
 import {ListCard} from '../../components/ListCard/ListCard';
@@ -31,7 +32,6 @@ function WholeNumberField({unit, ...fieldProps}) {
           {unit}
         </ThemedText>
       }
-      style={styles.field}
       {...fieldProps}
     />
   );
@@ -64,7 +64,7 @@ export function EstimateFields({form, storedSpeedKmh}) {
         value={unitField.value}
         onChange={changeUnit}
       />
-      <View style={styles.row}>
+      <FieldPair>
         <WholeNumberField
           form={form}
           name="averageSpeed"
@@ -77,7 +77,7 @@ export function EstimateFields({form, storedSpeedKmh}) {
           label={text.stopDuration}
           unit={text.minutes}
         />
-      </View>
+      </FieldPair>
       <IconLabel icon="information-outline" label={text.estimatesNote} />
     </ListCard>
   );
@@ -85,7 +85,5 @@ export function EstimateFields({form, storedSpeedKmh}) {
 
 const styles = StyleSheet.create({
   card: {gap: spacing.lg},
-  row: {flexDirection: 'row', gap: spacing.md},
-  field: {flex: 1},
   unit: {paddingRight: spacing.md},
 });

@@ -8,12 +8,14 @@ import {ScreenScrollView} from '../../components/ScreenScrollView/ScreenScrollVi
 import {SectionHeading} from '../../components/SectionHeading/SectionHeading';
 import {ThemedButton} from '../../components/ThemedButton/ThemedButton';
 import {ThemedText} from '../../components/ThemedText/ThemedText';
+import {PERMISSIONS} from '../../constants/permissions';
 import {SCREENS} from '../../constants/screenNames';
 import {strings} from '../../constants/strings';
 import {spacing} from '../../constants/theme';
 import {useSession} from '../../hooks/useSession';
 import {AccountCard} from './AccountCard';
 import {AdministrationCard} from './AdministrationCard';
+import {MapAppCard} from './MapAppCard';
 import {SetupChecklistLink} from './SetupChecklistLink';
 import {SignOutButton} from './SignOutButton';
 import {ThemeCard} from './ThemeCard';
@@ -21,7 +23,12 @@ import {ThemeCard} from './ThemeCard';
 const text = strings.settings;
 
 export const SettingsScreen = observer(function SettingsScreen({navigation}) {
-  const {isAdmin} = useSession();
+  const session = useSession();
+  const {isAdmin} = session;
+  const canNavigate =
+    session.hasPermission(PERMISSIONS.buyersView) ||
+    session.hasPermission(PERMISSIONS.routesView);
+
   return (
     <ScreenContainer title={strings.common.settings}>
       <ScreenScrollView>
@@ -30,6 +37,7 @@ export const SettingsScreen = observer(function SettingsScreen({navigation}) {
           <AccountCard />
           <SectionHeading title={text.theme.title} />
           <ThemeCard />
+          {canNavigate && <MapAppCard />}
           {isAdmin && (
             <>
               <SectionHeading title={text.administration.title} />

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -19,6 +19,7 @@ import {useRemoteRecord} from '../../hooks/useQuery';
 import {useSession} from '../../hooks/useSession';
 import {setupProgressQuery} from '../../models/settings/settingsQueries';
 import {countDoneSteps, listSetupSteps} from '../../models/settings/setupSteps';
+import {hideToast} from '../../utils/showToast';
 import {SetupStepCard} from './SetupStepCard';
 
 const {checklist} = strings.settings;
@@ -84,6 +85,9 @@ export const SetupChecklistScreen = observer(function SetupChecklistScreen({
   // The team step is no prerequisite, because an admin can drive a route alone.
   const needsFirstOrder =
     progress?.hasProducts && progress.hasBuyers && !progress.hasOrders;
+
+  // A finished step shows its tick, and its toast would cover the next step's buttons.
+  useFocusEffect(hideToast);
 
   const footer = needsFirstOrder && (
     <ActionFooter>

@@ -1,8 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import isEmpty from 'lodash/isEmpty';
-import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
-import pickBy from 'lodash/pickBy';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 
@@ -13,6 +11,7 @@ import {useAdapters} from '../../hooks/useAdapters';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {useSession} from '../../hooks/useSession';
 import {canDrive, findSaveWarning} from '../../models/users/findSaveWarning';
+import {pickChangedFields} from '../../utils/pickChangedFields';
 import {showToast} from '../../utils/showToast';
 import {DeleteUserAction} from './DeleteUserAction';
 import {describeLastSignIn} from './describeLastSignIn';
@@ -33,12 +32,8 @@ export const ExistingUserForm = observer(function ExistingUserForm({user}) {
   const [warningName, setWarningName] = useState(null);
   const isSelf = user.id === session.user.id;
 
-  // Untouched fields are not sent, which keeps another admin's changes to them.
   async function updateRecord(api, values) {
-    const changes = pickBy(
-      values,
-      (value, name) => !isEqual(value, defaultValues[name]),
-    );
+    const changes = pickChangedFields(values, defaultValues);
     if (!isEmpty(changes)) {
       await api.users.changeUser(user.id, changes);
     }

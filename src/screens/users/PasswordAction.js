@@ -5,9 +5,9 @@ import {AlertBanner} from '../../components/AlertBanner/AlertBanner';
 import {ConfirmationDialog} from '../../components/ConfirmationDialog/ConfirmationDialog';
 import {SCREENS} from '../../constants/screenNames';
 import {strings} from '../../constants/strings';
+import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import {AccountActionRow} from './AccountActionRow';
 import {CredentialSheet} from './CredentialSheet';
-import {useConfirmedAction} from './useConfirmedAction';
 
 const text = strings.users.resetPassword;
 

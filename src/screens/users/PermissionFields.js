@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy';
 import {StyleSheet, View} from 'react-native';
 
 import {AlertBanner} from '../../components/AlertBanner/AlertBanner';
-import {FilterChip} from '../../components/FilterChip/FilterChip';
+import {FilterChipGroup} from '../../components/FilterChipGroup/FilterChipGroup';
 import {ListCard} from '../../components/ListCard/ListCard';
 import {SectionHeading} from '../../components/SectionHeading/SectionHeading';
 import {ThemedIcon} from '../../components/ThemedIcon/ThemedIcon';
@@ -33,19 +33,19 @@ const FEATURE_ICONS = {
 
 function PresetChips({keys, onChange}) {
   const selectedName = findPresetName(keys);
+  const options = Object.keys(PERMISSION_PRESETS).map(name => ({
+    value: name,
+    label: presets[name],
+    icon: name === selectedName ? 'check' : undefined,
+    style: styles.preset,
+  }));
   return (
-    <View role="radiogroup" aria-label={text.presets} style={styles.presets}>
-      {Object.entries(PERMISSION_PRESETS).map(([name, presetKeys]) => (
-        <FilterChip
-          key={name}
-          label={presets[name]}
-          icon={name === selectedName ? 'check' : undefined}
-          isSelected={name === selectedName}
-          onPress={() => onChange(presetKeys)}
-          style={styles.preset}
-        />
-      ))}
-    </View>
+    <FilterChipGroup
+      aria-label={text.presets}
+      options={options}
+      value={selectedName}
+      onChange={name => onChange(PERMISSION_PRESETS[name])}
+    />
   );
 }
 
@@ -101,7 +101,6 @@ export function PermissionFields({isAdmin, keys, onChange}) {
 const styles = StyleSheet.create({
   section: {gap: spacing.sm},
   heading: {paddingTop: spacing.xs, paddingBottom: 0},
-  presets: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
   preset: {flexGrow: 1},
   icon: {width: ICON_SIZE},
 });

@@ -1,8 +1,8 @@
 import {ConfirmationDialog} from '../../components/ConfirmationDialog/ConfirmationDialog';
 import {strings} from '../../constants/strings';
+import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import {showToast} from '../../utils/showToast';
 import {AccountActionRow} from './AccountActionRow';
-import {useConfirmedAction} from './useConfirmedAction';
 
 const text = strings.users.revokeSessions;
 

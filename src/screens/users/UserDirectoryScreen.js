@@ -1,9 +1,8 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 
 import {EmptyListView} from '../../components/EmptyListView/EmptyListView';
-import {FilterChip} from '../../components/FilterChip/FilterChip';
+import {FilterChipGroup} from '../../components/FilterChipGroup/FilterChipGroup';
 import {FloatingActionButton} from '../../components/FloatingActionButton/FloatingActionButton';
 import {PagedList} from '../../components/PagedList/PagedList';
 import {ScreenContainer} from '../../components/ScreenContainer/ScreenContainer';
@@ -11,7 +10,6 @@ import {SearchField} from '../../components/SearchField/SearchField';
 import {FIELD_LIMITS} from '../../constants/fieldLimits';
 import {SCREENS} from '../../constants/screenNames';
 import {strings} from '../../constants/strings';
-import {spacing} from '../../constants/theme';
 import {usePagedList} from '../../hooks/useQuery';
 import {useSearchText} from '../../hooks/useSearchText';
 import {useSession} from '../../hooks/useSession';
@@ -39,20 +37,22 @@ export const UserDirectoryScreen = observer(function UserDirectoryScreen({
               maxLength={FIELD_LIMITS.searchLength}
               {...searchFieldProps}
             />
-            <View role="radiogroup" style={styles.filters}>
-              <FilterChip
-                label={text.activeFilter}
-                count={list.data?.activeCount}
-                isSelected={active}
-                onPress={() => setActive(true)}
-              />
-              <FilterChip
-                label={text.disabledFilter}
-                count={list.data?.disabledCount}
-                isSelected={!active}
-                onPress={() => setActive(false)}
-              />
-            </View>
+            <FilterChipGroup
+              options={[
+                {
+                  value: true,
+                  label: text.activeFilter,
+                  count: list.data?.activeCount,
+                },
+                {
+                  value: false,
+                  label: text.disabledFilter,
+                  count: list.data?.disabledCount,
+                },
+              ]}
+              value={active}
+              onChange={setActive}
+            />
           </>
         }
         renderRow={(user, position) => <UserRow user={user} {...position} />}
@@ -73,8 +73,4 @@ export const UserDirectoryScreen = observer(function UserDirectoryScreen({
       />
     </ScreenContainer>
   );
-});
-
-const styles = StyleSheet.create({
-  filters: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
 });

@@ -1,6 +1,7 @@
 import {useController} from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
+import {FieldPair} from '../../components/FieldPair/FieldPair';
 import {FormTextField} from '../../components/FormTextField/FormTextField';
 import {ListCard} from '../../components/ListCard/ListCard';
 import {SegmentedControl} from '../../components/SegmentedControl/SegmentedControl';
@@ -12,6 +13,7 @@ import {PermissionFields} from './PermissionFields';
 
 const {form: text, roles} = strings.users;
 
+const ROLE_CONTROL_WIDTH = 184;
 const ROLE_OPTIONS = [
   {value: 'user', label: roles.user},
   {value: 'admin', label: roles.admin},
@@ -27,13 +29,14 @@ const IDENTIFIER_PROPS = {
 /** Every field of the user form. `children` are further rows of the account card. */
 export function UserFields({form, children}) {
   const {control} = form;
+  const {fontScale} = useWindowDimensions();
   const role = useController({control, name: 'role'}).field;
   const active = useController({control, name: 'active'}).field;
   const permissions = useController({control, name: 'permissions'}).field;
 
   return (
     <>
-      <View style={styles.names}>
+      <FieldPair>
         <FormTextField
           form={form}
           name="displayName"
@@ -42,17 +45,15 @@ export function UserFields({form, children}) {
           autoCapitalize="words"
           autoComplete="off"
           autoCorrect={false}
-          style={styles.name}
         />
         <FormTextField
           form={form}
           name="username"
           nextName="email"
           label={text.username}
-          style={styles.name}
           {...IDENTIFIER_PROPS}
         />
-      </View>
+      </FieldPair>
       <FormTextField
         form={form}
         name="email"
@@ -71,7 +72,10 @@ export function UserFields({form, children}) {
             options={ROLE_OPTIONS}
             value={role.value}
             onChange={role.onChange}
-            style={styles.roleControl}
+            style={[
+              styles.roleControl,
+              {width: ROLE_CONTROL_WIDTH * fontScale},
+            ]}
           />
         </View>
         <ToggleSwitch
@@ -93,14 +97,13 @@ export function UserFields({form, children}) {
 }
 
 const styles = StyleSheet.create({
-  names: {flexDirection: 'row', gap: spacing.sm},
-  name: {flex: 1},
   role: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    gap: spacing.md,
     padding: spacing.sm,
     paddingLeft: spacing.lg,
   },
-  roleControl: {width: 184},
+  roleControl: {flexShrink: 1},
 });

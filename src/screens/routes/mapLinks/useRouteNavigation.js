@@ -1,17 +1,10 @@
-import {useEffect, useState} from 'react';
-
 import {strings} from '../../../constants/strings';
-import {useAdapters} from '../../../hooks/useAdapters';
+import {useMapAppSelection} from '../../../hooks/useMapAppSelection';
 import {useUrlOpener} from '../../../hooks/useUrlOpener';
-import {
-  readMapAppSelection,
-  saveMapAppChoice,
-} from '../../../models/routes/mapAppSelection';
 import {listRemainingStops} from '../../../models/routes/routeProgress';
 import {buildNavigationSegments} from '../../../utils/buildNavigationSegments';
-import {showToast} from '../../../utils/showToast';
 
-const {choiceNotSaved, noMapApp, remainingHint} = strings.navigationApps;
+const {noMapApp, remainingHint} = strings.navigationApps;
 
 function buildRouteSegments(mapApp, {stops, startLat, startLng}) {
   return buildNavigationSegments(mapApp, stops, {lat: startLat, lng: startLng});
@@ -31,30 +24,15 @@ function buildRemainingLink(mapApp, route) {
 
 /** The map links of `route` for the chosen app. `selection` is null until it is read. */
 export function useRouteNavigation(route) {
-  const adapters = useAdapters();
   const openUrl = useUrlOpener();
-  const [selection, setSelection] = useState(null);
+  const {selection, chooseMapApp} = useMapAppSelection();
   const openLink = ({url}) => openUrl(url, noMapApp);
-
-  useEffect(() => {
-    const reloadSelection = () =>
-      readMapAppSelection(adapters).then(setSelection);
-    reloadSelection();
-    // A map app may have been installed or removed while this one was in the background.
-    return adapters.appStateMonitor.subscribe(reloadSelection);
-  }, [adapters]);
 
   return {
     selection,
     segments: selection ? buildRouteSegments(selection.routeApp, route) : [],
     remainingLink: selection && buildRemainingLink(selection.routeApp, route),
     openLink,
-
-    async chooseMapApp(mapAppId, purposes) {
-      await saveMapAppChoice(adapters, mapAppId, purposes).catch(() =>
-        showToast({type: 'error', title: choiceNotSaved}),
-      );
-      setSelection(await readMapAppSelection(adapters));
-    },
+    chooseMapApp,
   };
 }

@@ -1,15 +1,13 @@
-import {OptionSheet} from '../../../components/OptionSheet/OptionSheet';
-import {strings} from '../../../constants/strings';
+import {strings} from '../../constants/strings';
+import {OptionSheet} from '../OptionSheet/OptionSheet';
 
 const {mapApp, mapAppSubtitle, names, routesAndStops, stopsOnly} =
   strings.navigationApps;
 
 const ICONS = {googleMaps: 'google-maps', appleMaps: 'apple', waze: 'waze'};
 
-export function MapAppSheet({
-  routeNavigation: {selection, chooseMapApp},
-  ...sheetProps
-}) {
+/** `selection` and `onChoose` come from `useMapAppSelection`. Other props go to `OptionSheet`. */
+export function MapAppSheet({selection, onChoose, ...sheetProps}) {
   if (!selection) {
     return null;
   }
@@ -17,7 +15,7 @@ export function MapAppSheet({
 
   function handleSelect(mapAppId) {
     const {supportsRoutes} = mapApps.find(({id}) => id === mapAppId);
-    chooseMapApp(mapAppId, supportsRoutes ? ['point', 'route'] : ['point']);
+    onChoose(mapAppId, supportsRoutes ? ['point', 'route'] : ['point']);
   }
 
   return (
