@@ -88,20 +88,29 @@ export async function launchOrderEdit(order) {
   return phone;
 }
 
-export async function pickProducts(productNames) {
-  await pressButton('Add product');
+async function addProductsInPicker(productNames) {
   for (const name of productNames) {
     await pressButton(`Add ${name}`);
   }
   await pressButton('Done');
 }
 
+export async function pickProducts(productNames) {
+  await pressButton('Add product');
+  await addProductsInPicker(productNames);
+}
+
+/** Fills an empty form with one Corner Shop order of `productNames`. */
+export async function fillNewOrder(productNames) {
+  await pressButton('Choose a buyer');
+  await pressButton(/^Corner Shop/);
+  await addProductsInPicker(productNames);
+}
+
 /** Starts the app as an order editor, and enters one Flour for Corner Shop without saving. */
 export async function launchNewOrder() {
   const phone = await launchAppAs(await addOrderEditor());
   await pressButton('New order');
-  await pressButton('Choose a buyer');
-  await pressButton(/^Corner Shop/);
-  await pickProducts(['Flour']);
+  await fillNewOrder(['Flour']);
   return phone;
 }

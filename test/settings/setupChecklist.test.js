@@ -1,6 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
-import {pickProducts} from '../orders/orderSteps';
+import {fillNewOrder} from '../orders/orderSteps';
 import {chooseDriver} from '../planner/plannerSteps';
 import {addUser, backend} from '../support/backend';
 import {addBuyer, addProduct} from '../support/fixtures';
@@ -99,9 +99,7 @@ test('leads from an empty database to the first route', async () => {
 
   await screen.findByText('3 of 4 done');
   await pressButton('Take your first order');
-  await pressButton('Choose a buyer');
-  await pressButton(/^Corner Shop/);
-  await pickProducts(['Salt']);
+  await fillNewOrder(['Salt']);
   await pressButton('Save order');
   await screen.findByText('Taken by Dana Whitlock');
   await pressButton('Back');

@@ -59,7 +59,11 @@ function BuyerOptionRow({buyer, isFirst, isLast, isSelected, onPress}) {
   );
 }
 
-/** @param {{form: object, returnedBuyer?: object}} props `returnedBuyer` changes when Add buyer ends. */
+/**
+ * An order without lines continues to the product picker.
+ *
+ * @param {{form: object, returnedBuyer?: object}} props `returnedBuyer` changes when Add buyer ends.
+ */
 export const BuyerPickerStep = observer(function BuyerPickerStep({
   form,
   returnedBuyer,
@@ -74,7 +78,11 @@ export const BuyerPickerStep = observer(function BuyerPickerStep({
   const selectBuyer = useCallback(
     buyer => {
       setFormValue(form, 'buyer', buyer);
-      navigation.popTo(ORDER_STEPS.fields);
+      if (form.getValues('lines').length === 0) {
+        navigation.replace(ORDER_STEPS.productPicker);
+      } else {
+        navigation.popTo(ORDER_STEPS.fields);
+      }
     },
     [form, navigation],
   );

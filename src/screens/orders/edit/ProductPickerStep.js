@@ -17,6 +17,7 @@ import {usePagedList} from '../../../hooks/useQuery';
 import {useSearchText} from '../../../hooks/useSearchText';
 import {createLine, createSnapshot} from '../../../models/orders/orderLines';
 import {productOptionsQuery} from '../../../models/orders/orderQueries';
+import {joinFacts} from '../../../utils/joinFacts';
 import {listProductRows} from './listProductRows';
 import {LiveTotal} from './LiveTotal';
 import {ORDER_STEPS} from './orderSteps';
@@ -82,7 +83,7 @@ export const ProductPickerStep = observer(function ProductPickerStep({
   return (
     <ScreenContainer
       title={productPicker.title}
-      subtitle={buyer ? `${formTitle} · ${buyer.name}` : formTitle}
+      subtitle={joinFacts(formTitle, buyer?.name)}
       footer={
         <ActionFooter layout="inline" summary={<LiveTotal form={form} />}>
           <ThemedButton
