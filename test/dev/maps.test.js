@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import times from 'lodash/times';
 import {Circle} from 'react-native-svg';
 import {LocationMap} from '../../src/components/LocationMap/LocationMap';
 import {RouteMap} from '../../src/components/RouteMap/RouteMap';
@@ -19,6 +20,28 @@ const ROUTE = {
     {id: 'b', lat: 37.79, lng: -122.43, sequence: 2, state: 'next'},
   ],
 };
+
+test('RouteMap draws a large day as dots, with one label for each route', () => {
+  const routes = ['A', 'B'].map(label => ({
+    id: label,
+    label,
+    color: 'routeColor1',
+    stops: times(25, index => ({
+      id: index,
+      lat: DEPOT.lat + index / 100,
+      lng: DEPOT.lng,
+      sequence: index + 1,
+      state: 'planned',
+    })),
+  }));
+
+  renderWithTheme(<RouteMap depot={DEPOT} routes={routes} />);
+
+  const pinTexts = screen.getAllByText(/^[AB]\d*$/, {
+    includeHiddenElements: true,
+  });
+  expect(pinTexts.map(text => text.props.children)).toEqual(['A', 'B']);
+});
 
 test('RouteMap names the depot and the state of each pin', () => {
   renderWithTheme(<RouteMap depot={DEPOT} routes={[ROUTE]} />);

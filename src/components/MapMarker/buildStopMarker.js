@@ -44,7 +44,16 @@ const APPEARANCE_BY_STATE = {
   },
 };
 
-export function buildStopMarker({route, stop, onPress}) {
+export function formatPinText(route, stop) {
+  return `${route.label ?? ''}${stop.sequence}`;
+}
+
+export function buildStopMarker({
+  route,
+  stop,
+  text = formatPinText(route, stop),
+  onPress,
+}) {
   const {
     diameter,
     hasHalo,
@@ -55,8 +64,7 @@ export function buildStopMarker({route, stop, onPress}) {
     icon,
     zIndex,
   } = APPEARANCE_BY_STATE[stop.state];
-  const text = `${route.label ?? ''}${stop.sequence}`;
-  const isPill = Boolean(route.label) && !icon;
+  const isPill = Boolean(route.label) && text.length > 1 && !icon;
   const shape = {
     width: isPill ? diameter + (text.length - 1.5) * CHARACTER_WIDTH : diameter,
     height: diameter,

@@ -1,12 +1,18 @@
+import sumBy from 'lodash/sumBy';
+
 import {useAdapters} from '../../hooks/useAdapters';
 import {useAppTheme} from '../../hooks/useAppTheme';
 import {buildDepotMarker} from '../MapMarker/buildDepotMarker';
+import {buildOverviewMarkers} from '../MapMarker/buildOverviewMarkers';
 import {buildStopMarker} from '../MapMarker/buildStopMarker';
 import {buildRoutePolylines} from './buildRoutePolylines';
 
 /** The bottom value allows for a panel that overlaps the map by 20. */
 const DEFAULT_EDGE_PADDING = {top: 30, right: 36, bottom: 50, left: 36};
 const MINIMUM_SPAN_M = 900;
+
+/** More numbered pins than this cover each other and the legs. */
+const MAX_PIN_COUNT = 40;
 
 /**
  * @typedef {object} MapRoute
@@ -19,7 +25,8 @@ const MINIMUM_SPAN_M = 900;
  */
 
 /**
- * Routes as numbered pins on straight legs. `style` must give it a height.
+ * Routes as numbered pins, or dots when there are many, on straight legs.
+ * `style` must give it a height.
  *
  * @param {object} props
  * @param {?{lat: number, lng: number}} props.depot
@@ -39,14 +46,17 @@ export function RouteMap({
 }) {
   const {MapRenderer} = useAdapters();
   const {colors, dark} = useAppTheme();
+  const isOverview = sumBy(routes, 'stops.length') > MAX_PIN_COUNT;
   const stopMarkers = routes.flatMap(route =>
-    route.stops.map(stop =>
-      buildStopMarker({
-        route,
-        stop,
-        onPress: onStopPress && (() => onStopPress(stop, route)),
-      }),
-    ),
+    isOverview
+      ? buildOverviewMarkers(route, depot)
+      : route.stops.map(stop =>
+          buildStopMarker({
+            route,
+            stop,
+            onPress: onStopPress && (() => onStopPress(stop, route)),
+          }),
+        ),
   );
 
   return (
