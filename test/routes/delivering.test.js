@@ -1,4 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import times from 'lodash/times';
 
 import {backend} from '../support/backend';
 import {addLocatedBuyer, addOrder, addRoute} from '../support/fixtures';
@@ -43,7 +44,7 @@ test('a stop shows its address, phone, orders and loading position', async () =>
   await launchOnRoute(await addRouteWithPhone());
 
   expect(screen.getByRole('button', {name: 'Corner Shop'})).toHaveTextContent(
-    /1 Main St · 1 itemLoad 1st\(415\) 555-0142 · #\d+$/,
+    /1 Main St, FernhillLoad 1st\(415\) 555-0142 · #\d+ · 1 item$/,
   );
 });
 
@@ -239,4 +240,20 @@ test('without the buyer permissions, a stop has no buyer link and no Fix locatio
   expect(
     screen.queryByRole('button', {name: /buyer|Fix location/}),
   ).not.toBeOnTheScreen();
+});
+
+test('on iOS, the navigation sheet switches the route to Apple Maps', async () => {
+  const {driver} = await addDriverRoute(times(10, index => `Shop ${index}`));
+  const {urlLauncher} = await launchOnRoute(driver);
+  await pressButton('Open in navigation');
+
+  await pressControl('tab', 'Apple Maps');
+  await screen.findByRole('tab', {name: 'Apple Maps', selected: true});
+  await pressButton(/from the depot/);
+
+  expect(urlLauncher.openedUrls).toEqual([
+    expect.stringMatching(
+      /^https:\/\/maps\.apple\.com\/.*37\.770000%2C-122\.420000/,
+    ),
+  ]);
 });

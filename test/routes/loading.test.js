@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {addOrder, addProduct, addRoute} from '../support/fixtures';
 import {openTab, pressButton, pressControl} from '../support/interactions';
@@ -68,6 +68,17 @@ test('a line checked offline is still checked after a restart', async () => {
   await openTab('Loading');
 
   expect(await screen.findByText('5 of 12 items')).toBeOnTheScreen();
+});
+
+test('a double tap on Mark stop loaded loads one stop', async () => {
+  const {driver} = await addDriverRoute(['Alder', 'Birch']);
+  await launchOnLoadingTab(driver);
+  const button = await screen.findByRole('button', {name: 'Mark stop loaded'});
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  expect(await screen.findByText('1 of 2 loaded')).toBeOnTheScreen();
 });
 
 test('a loaded stop can be unchecked', async () => {

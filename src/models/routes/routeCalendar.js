@@ -18,13 +18,14 @@ export function listWeekDates(date) {
   return times(WEEK_DAY_COUNT, index => addCalendarDays(monday, index));
 }
 
-/** The user's own routes come first, then the order is by status and age. */
+/** The user's own routes come first, then the order is by status, age and driver. */
 export function listDayRoutes(routes, date, userId) {
   return sortBy(
     routes.filter(route => route.date === date),
     route => route.driverId !== userId,
     route => STATUS_ORDER.indexOf(route.status),
     'createdAt',
+    'driverName',
     'id',
   );
 }

@@ -1,4 +1,5 @@
-const ROUTE_COLOR_COUNT = 5;
+import {getRouteColor, ROUTE_COLOR_COUNT} from '../../utils/getRouteColor';
+
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 /** 0 is "A", 25 is "Z" and 26 is "AA". */
@@ -10,7 +11,7 @@ function formatLetters(index) {
 /** Returns the colour role of a route, and a letter `label` once colours repeat. */
 export function getRouteAppearance(routeIndex, routeCount) {
   return {
-    color: `routeColor${(routeIndex % ROUTE_COLOR_COUNT) + 1}`,
+    color: getRouteColor(routeIndex),
     label:
       routeCount > ROUTE_COLOR_COUNT ? formatLetters(routeIndex) : undefined,
   };

@@ -13,10 +13,10 @@ import {spacing} from '../../../constants/theme';
 import {useSession} from '../../../hooks/useSession';
 import {listDayRoutes} from '../../../models/routes/routeCalendar';
 import {formatCalendarDate} from '../../../utils/formatDates';
+import {getRouteColor} from '../../../utils/getRouteColor';
 import {RouteListItem} from './RouteListItem';
 
 const {history} = strings.routes;
-const ROUTE_COLOR_COUNT = 5;
 
 const NoRoutesView = observer(function NoRoutesView({store}) {
   const session = useSession();
@@ -79,7 +79,7 @@ export const DayRouteList = observer(function DayRouteList({
         <RouteListItem
           key={route.id}
           route={route}
-          color={`routeColor${(index % ROUTE_COLOR_COUNT) + 1}`}
+          color={getRouteColor(index)}
           onPress={() => onRoutePress(route)}
         />
       ))}

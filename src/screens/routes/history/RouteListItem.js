@@ -30,7 +30,7 @@ export const RouteListItem = observer(function RouteListItem({
             <ThemedText
               variant="titleMedium"
               numberOfLines={getTitleLineCount()}
-              style={styles.fill}>
+              style={styles.name}>
               {route.driverName}
             </ThemedText>
             <RouteStatusChip route={route} />
@@ -64,7 +64,13 @@ const styles = StyleSheet.create({
   card: {gap: spacing.md},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   texts: {flex: 1, gap: spacing.xs},
-  titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  name: {flexGrow: 1, flexShrink: 1},
   facts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md},
   fill: {flex: 1},
   progressText: {minWidth: 100},

@@ -11,6 +11,7 @@ import {useUncoveredBottomInset} from '../../../hooks/useUncoveredBottomInset';
 import {buildLoadingList} from '../../../models/routes/loadingList';
 import {showToast} from '../../../utils/showToast';
 import {StartRouteButton} from '../StartRouteButton';
+import {useIsStopNew} from '../useIsStopNew';
 import {LoadingStop} from './LoadingStop';
 import {LoadingSummary} from './LoadingSummary';
 import {VehicleTotals} from './VehicleTotals';
@@ -35,6 +36,7 @@ export const LoadingTab = observer(function LoadingTab({
   const nextEntry = entries.find(entry => entry.isLoaded !== true);
   const expandedEntry =
     entries.find(({stop}) => stop.buyerId === chosenBuyerId) ?? nextEntry;
+  const isStopNew = useIsStopNew(expandedEntry?.stop.buyerId);
 
   function setLinesLoaded(entry, lineKeys, isLoaded) {
     localRoute
@@ -54,7 +56,7 @@ export const LoadingTab = observer(function LoadingTab({
     <ThemedButton
       icon="check"
       label={text.markStopLoaded}
-      isDisabled={expandedEntry.isLoaded === true}
+      isDisabled={expandedEntry.isLoaded === true || isStopNew}
       onPress={() =>
         setLinesLoaded(expandedEntry, expandedEntry.lineKeys, true)
       }

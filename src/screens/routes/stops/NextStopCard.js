@@ -13,10 +13,10 @@ import {sizes, spacing} from '../../../constants/theme';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {usePhoneCall} from '../../../hooks/usePhoneCall';
 import {useSession} from '../../../hooks/useSession';
+import {useIsStopNew} from '../useIsStopNew';
 import {useStopActions} from '../useStopActions';
 import {useStopNavigation} from '../useStopNavigation';
 import {StopFacts, StopLine} from './StopFacts';
-import {useIsStopNew} from './useIsStopNew';
 
 const text = strings.routes.stop;
 

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {ThemedText} from '../../../components/ThemedText/ThemedText';
 import {strings} from '../../../constants/strings';
 import {spacing} from '../../../constants/theme';
+import {formatAddress} from '../../../utils/formatAddress';
 import {getTitleLineCount} from '../../../utils/getTitleLineCount';
 import {joinFacts} from '../../../utils/joinFacts';
 
@@ -23,13 +24,12 @@ export function StopLine({text, trailing, ...textProps}) {
   );
 }
 
-/** A stop's address, items, loading position, phone and orders, in two lines. */
+/** A stop's address, loading position, phone, orders and items, in two lines. */
 export function StopFacts({stop, color = 'onSurfaceVariant'}) {
-  const {address, phone} = stop.buyer;
   return (
     <>
       <StopLine
-        text={joinFacts(address, itemCount(stop.itemCount))}
+        text={formatAddress(stop.buyer)}
         color={color}
         numberOfLines={2}
         trailing={
@@ -39,7 +39,11 @@ export function StopFacts({stop, color = 'onSurfaceVariant'}) {
         }
       />
       <ThemedText color={color} numberOfLines={2}>
-        {joinFacts(phone, orderNumbers(stop.orders))}
+        {joinFacts(
+          stop.buyer.phone,
+          orderNumbers(stop.orders),
+          itemCount(stop.itemCount),
+        )}
       </ThemedText>
     </>
   );

@@ -3,8 +3,8 @@ import {useEffect, useState} from 'react';
 const DOUBLE_TAP_INTERVAL_MS = 600;
 
 /**
- * True just after `stopId` changes. The next stop takes the place of a delivered
- * one, where the second tap of a double tap would deliver it too.
+ * True just after `stopId` changes. The next stop replaces a delivered or loaded
+ * one under the same button, where a double tap would act on both.
  */
 export function useIsStopNew(stopId) {
   const [settledStopId, setSettledStopId] = useState(stopId);

@@ -1,0 +1,6 @@
+export const ROUTE_COLOR_COUNT = 5;
+
+/** Returns the colour role of the route at `routeIndex`. The roles repeat. */
+export function getRouteColor(routeIndex) {
+  return `routeColor${(routeIndex % ROUTE_COLOR_COUNT) + 1}`;
+}
