@@ -4,6 +4,11 @@ import {calculateDistanceM} from '../../utils/calculateDistanceM';
 
 const OUTLIER_MINIMUM_DISTANCE_M = 10000;
 const OUTLIER_MEDIAN_RATIO = 5;
+const DELIVERY_RADIUS_QUANTILE = 0.9;
+
+function getQuantile(values, quantile) {
+  return sortBy(values)[Math.floor((values.length - 1) * quantile)];
+}
 
 /** Returns the distance from `stop` to the nearest other element of `points`. */
 export function calculateNearestDistanceM(stop, points) {
@@ -17,16 +22,18 @@ export function calculateNearestDistanceM(stop, points) {
 }
 
 /**
- * Returns the stops whose nearest neighbour, `depot` included, is far both in
- * absolute terms and relative to the median stop's, so that a rural route has none.
+ * Returns the stops whose nearest neighbour, `depot` included, is far in absolute
+ * terms, relative to the median stop's and relative to the delivery radius. A
+ * rural route has none, and neither has a town route with a few suburban stops.
  */
 export function findOutlierStops(stops, depot) {
   const points = [depot, ...stops];
   const distancesM = stops.map(stop => calculateNearestDistanceM(stop, points));
-  const medianM = sortBy(distancesM)[Math.floor((stops.length - 1) / 2)];
+  const depotDistancesM = stops.map(stop => calculateDistanceM(depot, stop));
   const thresholdM = Math.max(
     OUTLIER_MINIMUM_DISTANCE_M,
-    OUTLIER_MEDIAN_RATIO * medianM,
+    OUTLIER_MEDIAN_RATIO * getQuantile(distancesM, 0.5),
+    getQuantile(depotDistancesM, DELIVERY_RADIUS_QUANTILE),
   );
   return stops.filter((_, index) => distancesM[index] > thresholdM);
 }

@@ -21,6 +21,11 @@ test.each([
     positionsKm: [1, 2, 40, 41],
     expectedKm: [],
   },
+  {
+    name: 'no suburban stop within the delivery radius',
+    positionsKm: [-18, 1, 2, 3, 4, 20],
+    expectedKm: [],
+  },
   {name: 'no only stop', positionsKm: [400], expectedKm: []},
 ])('finds $name', ({positionsKm, expectedKm}) => {
   const stops = positionsKm.map(km => ({km, lat: 0, lng: km / KM_PER_DEGREE}));

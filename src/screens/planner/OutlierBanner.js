@@ -1,5 +1,6 @@
 import {AlertBanner} from '../../components/AlertBanner/AlertBanner';
 import {strings} from '../../constants/strings';
+import {truncateText} from '../../utils/truncateText';
 
 const {outliers} = strings.planner;
 
@@ -10,7 +11,9 @@ export function OutlierBanner({outlierStops}) {
         tone="warning"
         icon="map-marker-distance"
         title={outliers.title(outlierStops.length)}
-        message={outliers.message(outlierStops.map(stop => stop.name))}
+        message={outliers.message(
+          outlierStops.map(stop => truncateText(stop.name)),
+        )}
       />
     )
   );
