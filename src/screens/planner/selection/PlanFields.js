@@ -1,12 +1,11 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 
+import {FieldPair} from '../../../components/FieldPair/FieldPair';
 import {ListCard} from '../../../components/ListCard/ListCard';
 import {PickerField} from '../../../components/PickerField/PickerField';
 import {ToggleSwitch} from '../../../components/ToggleSwitch/ToggleSwitch';
 import {strings} from '../../../constants/strings';
-import {spacing} from '../../../constants/theme';
 import {useAdapters} from '../../../hooks/useAdapters';
 import {useSession} from '../../../hooks/useSession';
 import {formatCalendarDate} from '../../../utils/formatDates';
@@ -27,14 +26,13 @@ export const PlanFields = observer(function PlanFields({draft, onDriverPress}) {
 
   return (
     <>
-      <View style={styles.fields}>
+      <FieldPair>
         <PickerField
           icon="calendar-blank-outline"
           label={text.date}
           value={formatCalendarDate(date)}
           hint={date < session.getToday() ? text.pastDate : undefined}
           onPress={() => setIsChoosingDate(true)}
-          style={styles.field}
         />
         <PickerField
           icon={isDayPlan ? 'account-multiple-outline' : 'account-outline'}
@@ -46,9 +44,8 @@ export const PlanFields = observer(function PlanFields({draft, onDriverPress}) {
           }
           placeholder={text.driverPlaceholder}
           onPress={onDriverPress}
-          style={styles.field}
         />
-      </View>
+      </FieldPair>
       {isDayPlan && (
         <ListCard>
           <ToggleSwitch
@@ -71,9 +68,4 @@ export const PlanFields = observer(function PlanFields({draft, onDriverPress}) {
       )}
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  fields: {flexDirection: 'row', gap: spacing.sm},
-  field: {flex: 1},
 });
