@@ -107,6 +107,7 @@ export const planner = {
     moveToDriver: 'Move to another driver',
     removeStop: 'Remove from the plan',
     routeFull: stopCount => `Full · ${formatStops(stopCount)}`,
+    overLimit: stopCount => `Move ${formatStops(stopCount)} to another driver`,
     stopMoved: (stopName, driverName) => `${stopName} moved to ${driverName}`,
     swap: 'Swap driver',
     swapSubtitle: driverName => `Who swaps routes with ${driverName}?`,
@@ -148,6 +149,7 @@ export const planner = {
     edit: 'Save route',
     created: count => (count > 1 ? `${count} routes created` : 'Route created'),
     edited: 'Route saved',
+    overLimit: driverName => `${driverName} has too many stops`,
     earlierAttempt: {
       title: 'Your first attempt went through',
       message: 'Later changes weren’t saved. Open a route to edit it.',

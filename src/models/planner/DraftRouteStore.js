@@ -31,6 +31,10 @@ export const DraftRouteStore = types
       return self.stops.length >= FIELD_LIMITS.routeStopCount;
     },
 
+    /** A transfer may exceed the limit, so that two full routes can exchange stops. */
+    get excessStopCount() {
+      return Math.max(0, self.stops.length - FIELD_LIMITS.routeStopCount);
+    },
     get itemCount() {
       return sumBy(self.stops, 'itemCount');
     },
@@ -111,7 +115,11 @@ export const DraftRouteStore = types
       },
 
       loadEstimate: flow(function* () {
-        if (self.stops.length === 0 || self.optimizationFailed) {
+        if (
+          self.stops.length === 0 ||
+          self.excessStopCount > 0 ||
+          self.optimizationFailed
+        ) {
           abortRequest();
           self.estimate = null;
           return;

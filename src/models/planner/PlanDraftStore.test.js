@@ -129,6 +129,35 @@ test('a new stop of a day joins the nearest route', () => {
   expect(draft.routes.map(listStopIds)).toEqual([['a'], ['b', 'c']]);
 });
 
+describe('after a transfer between two full routes', () => {
+  function createOverLimitDraft() {
+    const buyers = times(50, index => buildBuyer(`${index}`));
+    const {draft} = createDraft({buyers, driverCount: 2});
+    const [source, target] = draft.routes;
+    source.setStops(draft.selection.stops.slice(0, 25));
+    target.setStops(draft.selection.stops.slice(25));
+    draft.transferStop(source.stops[0], source, target);
+    return {draft, source, target};
+  }
+
+  test('the target is over the limit and requests no estimate', () => {
+    const {target} = createOverLimitDraft();
+
+    expect(target).toMatchObject({excessStopCount: 1, pendingRequest: null});
+  });
+
+  test('a transfer back completes the exchange', () => {
+    const {draft, source, target} = createOverLimitDraft();
+
+    draft.transferStop(target.stops[0], target, source);
+
+    expect(target).toMatchObject({
+      excessStopCount: 0,
+      pendingRequest: 'estimate',
+    });
+  });
+});
+
 test('a new stop of a day skips a full route', () => {
   const buyers = times(26, index => buildBuyer(`${index}`));
   const {draft} = createDraft({buyers, driverCount: 2});

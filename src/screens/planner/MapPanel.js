@@ -1,3 +1,4 @@
+import {observer} from 'mobx-react-lite';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {IconLabel} from '../../components/IconLabel/IconLabel';
@@ -19,7 +20,7 @@ const MAP_HEIGHT_RATIO = 0.31;
  * @param {boolean} props.isDistanceStale Dims the distance while the next one loads.
  * @param {{icon: string, label: string}[]} props.facts Shown beside the distance.
  */
-export function MapPanel({
+export const MapPanel = observer(function MapPanel({
   depot,
   mapRoutes,
   distanceM,
@@ -33,7 +34,12 @@ export function MapPanel({
 
   return (
     <>
-      <RouteMap depot={depot} routes={mapRoutes} style={{height: mapHeight}} />
+      <RouteMap
+        isInteractive
+        depot={depot}
+        routes={mapRoutes}
+        style={{height: mapHeight}}
+      />
       <View style={[styles.panel, {backgroundColor: colors.surface}]}>
         <View style={styles.summary}>
           <ThemedText
@@ -53,7 +59,7 @@ export function MapPanel({
       </View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   panel: {

@@ -8,7 +8,7 @@ import {useSession} from '../../hooks/useSession';
 import {describeError} from '../../utils/describeError';
 import {UnavailableOrdersBanner} from './UnavailableOrdersBanner';
 
-const {save} = strings.planner;
+const {save, sequence} = strings.planner;
 
 function SaveFailureBanner({planSave}) {
   const {error, hasNewerVersion, loadLatestRoute} = planSave;
@@ -34,17 +34,31 @@ export const PlanSaveFooter = observer(function PlanSaveFooter({
     route => route.pendingRequest === 'optimization',
   );
 
+  const overLimitRoute = draft.routes.find(route => route.excessStopCount > 0);
+
   return (
     <ActionFooter>
       <UnavailableOrdersBanner selection={draft.selection} />
       {planSave.error && !isOffline && (
         <SaveFailureBanner planSave={planSave} />
       )}
+      {overLimitRoute && (
+        <AlertBanner
+          tone="error"
+          title={save.overLimit(overLimitRoute.driver.displayName)}
+          message={sequence.overLimit(overLimitRoute.excessStopCount)}
+        />
+      )}
       <ThemedButton
         icon="check"
         label={draft.editedRoute ? save.edit : save.create(routeCount)}
         isLoading={planSave.isSaving}
-        isDisabled={isOffline || isOptimizing || routeCount === 0}
+        isDisabled={
+          isOffline ||
+          isOptimizing ||
+          routeCount === 0 ||
+          Boolean(overLimitRoute)
+        }
         onPress={() => planSave.savePlan()}
       />
     </ActionFooter>

@@ -6,6 +6,7 @@ import {ThemedText} from '../../../components/ThemedText/ThemedText';
 import {strings} from '../../../constants/strings';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {formatDuration} from '../../../utils/formatEstimates';
+import {joinFacts} from '../../../utils/joinFacts';
 import {RouteTile} from '../RouteTile';
 
 const {planner} = strings;
@@ -16,7 +17,8 @@ export const DayRouteCard = observer(function DayRouteCard({
   onPress,
 }) {
   const {formatDistance} = useFormatters();
-  const {driver, stops, itemCount, currentEstimate} = draft.routes[routeIndex];
+  const {driver, stops, itemCount, excessStopCount, currentEstimate} =
+    draft.routes[routeIndex];
 
   return (
     <ListCard onPress={onPress}>
@@ -25,7 +27,11 @@ export const DayRouteCard = observer(function DayRouteCard({
         hasChevron
         leading={<RouteTile draft={draft} routeIndex={routeIndex} />}
         title={driver.displayName}
-        support={`${planner.stopCount(stops.length)} · ${planner.itemCount(itemCount)}`}
+        support={joinFacts(
+          planner.stopCount(stops.length),
+          planner.itemCount(itemCount),
+        )}
+        supportColor={excessStopCount > 0 ? 'error' : undefined}
         trailing={
           <>
             <ThemedText variant="titleNumeric">

@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy';
+import {observer} from 'mobx-react-lite';
 
 import {StatusChip} from '../../../components/StatusChip/StatusChip';
 import {ThemedText} from '../../../components/ThemedText/ThemedText';
@@ -9,7 +10,10 @@ import {useFormatters} from '../../../hooks/useFormatters';
  * The total of `orders`. The server omits it without `orders.view`, and for the
  * orders of an edited route, which are marked as such instead.
  */
-export function OrderAmount({orders, ...textProps}) {
+export const OrderAmount = observer(function OrderAmount({
+  orders,
+  ...textProps
+}) {
   const {formatCents} = useFormatters();
   if (orders.every(order => order.isOnRoute)) {
     return (
@@ -23,4 +27,4 @@ export function OrderAmount({orders, ...textProps}) {
       </ThemedText>
     )
   );
-}
+});

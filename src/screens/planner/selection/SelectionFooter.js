@@ -11,6 +11,7 @@ import {FIELD_LIMITS} from '../../../constants/fieldLimits';
 import {strings} from '../../../constants/strings';
 import {spacing} from '../../../constants/theme';
 import {useSession} from '../../../hooks/useSession';
+import {joinFacts} from '../../../utils/joinFacts';
 import {UnavailableOrdersBanner} from '../UnavailableOrdersBanner';
 
 const {planner} = strings;
@@ -51,8 +52,10 @@ const StopCounter = observer(function StopCounter({draft}) {
           {planner.selection.stopFraction(stops.length, draft.stopLimit)}
         </ThemedText>
         <ThemedText color="onSurfaceVariant">
-          {planner.orderCount(selectedOrderIds.size)} ·{' '}
-          {planner.itemCount(sumBy(stops, 'itemCount'))}
+          {joinFacts(
+            planner.orderCount(selectedOrderIds.size),
+            planner.itemCount(sumBy(stops, 'itemCount')),
+          )}
         </ThemedText>
       </View>
       <SegmentedProgress

@@ -8,6 +8,7 @@ import {ThemedIcon} from '../../../components/ThemedIcon/ThemedIcon';
 import {strings} from '../../../constants/strings';
 import {radii, sizes, spacing} from '../../../constants/theme';
 import {useAppTheme} from '../../../hooks/useAppTheme';
+import {joinFacts} from '../../../utils/joinFacts';
 import {LegDistance} from './LegDistance';
 
 const {planner} = strings;
@@ -58,7 +59,7 @@ export const DraftStopRow = observer(function DraftStopRow({
           />
         }
         title={stop.name}
-        support={`${stop.address} · ${planner.itemCount(stop.itemCount)}`}
+        support={joinFacts(stop.address, planner.itemCount(stop.itemCount))}
         supportLines={1}
         trailing={<LegDistance route={route} legIndex={index} />}
         style={styles.row}

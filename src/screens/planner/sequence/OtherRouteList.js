@@ -7,16 +7,14 @@ import {RouteTile} from '../RouteTile';
 
 const {planner} = strings;
 
-/** The day's routes other than `route`. With `needsRoom`, a full one cannot be chosen. */
+/** The day's routes other than `route`. */
 export const OtherRouteList = observer(function OtherRouteList({
   draft,
   route,
-  needsRoom = false,
   onSelect,
 }) {
   function renderRoute(otherRoute, index) {
-    const isDisabled = needsRoom && otherRoute.isFull;
-    const formatSupport = isDisabled
+    const formatSupport = otherRoute.isFull
       ? planner.sequence.routeFull
       : planner.stopCount;
     return (
@@ -29,10 +27,8 @@ export const OtherRouteList = observer(function OtherRouteList({
           />
         }
         title={otherRoute.driver.displayName}
-        titleColor={isDisabled ? 'onSurfaceVariant' : 'onSurface'}
         support={formatSupport(otherRoute.stops.length)}
         hasDivider={index > 0}
-        isDisabled={isDisabled}
         onPress={() => onSelect(otherRoute)}
       />
     );

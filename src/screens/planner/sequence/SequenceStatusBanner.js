@@ -24,6 +24,9 @@ function describeOptimization(savedDistanceM, formatDistance) {
 
 function getBannerProps(route, formatDistance) {
   const onAction = () => route.optimizeStops();
+  if (route.excessStopCount > 0) {
+    return {tone: 'error', title: text.overLimit(route.excessStopCount)};
+  }
   if (route.pendingRequest === 'optimization') {
     return {icon: 'timer-sand', title: text.optimizing};
   }

@@ -7,7 +7,9 @@ import {SectionHeading} from '../../../components/SectionHeading/SectionHeading'
 import {ThemedButton} from '../../../components/ThemedButton/ThemedButton';
 import {strings} from '../../../constants/strings';
 import {spacing} from '../../../constants/theme';
+import {joinFacts} from '../../../utils/joinFacts';
 import {showToast} from '../../../utils/showToast';
+import {truncateText} from '../../../utils/truncateText';
 import {OtherRouteList} from './OtherRouteList';
 
 const {planner} = strings;
@@ -28,7 +30,10 @@ export const StopActionSheet = observer(function StopActionSheet({
     onDismiss();
     draft.transferStop(stop, route, targetRoute);
     showToast({
-      title: text.stopMoved(stop.name, targetRoute.driver.displayName),
+      title: text.stopMoved(
+        truncateText(stop.name),
+        targetRoute.driver.displayName,
+      ),
     });
   }
 
@@ -44,7 +49,10 @@ export const StopActionSheet = observer(function StopActionSheet({
       title={stop?.name}
       subtitle={
         stop &&
-        `${text.stopPosition(index + 1, stops.length)} · ${planner.selection.orderSummary(stop.orders)}`
+        joinFacts(
+          text.stopPosition(index + 1, stops.length),
+          planner.selection.orderSummary(stop.orders),
+        )
       }>
       <ButtonRow>
         <ThemedButton
@@ -65,12 +73,7 @@ export const StopActionSheet = observer(function StopActionSheet({
       {draft.isDayPlan && (
         <>
           <SectionHeading title={text.moveToDriver} style={styles.heading} />
-          <OtherRouteList
-            draft={draft}
-            route={route}
-            needsRoom
-            onSelect={transferStop}
-          />
+          <OtherRouteList draft={draft} route={route} onSelect={transferStop} />
         </>
       )}
       <ThemedButton

@@ -52,7 +52,8 @@ export const StopSequenceStep = observer(function StopSequenceStep({
       }>
       <MapPanel
         depot={draft.depot}
-        mapRoutes={[mapRoute]}
+        // A route shown alone needs no letter on its pins.
+        mapRoutes={[{...mapRoute, label: undefined}]}
         distanceM={estimate?.distanceM ?? null}
         isDistanceStale={route.pendingRequest !== null}
         facts={[
