@@ -1,30 +1,33 @@
 import {expect, test} from '../support/fixtures';
+import {
+  fillField,
+  fillSearch,
+  getButton,
+  pressButton,
+  pressDialogButton,
+  selectRadio,
+  waitForText,
+} from '../support/interactions';
+import {stubResponses} from '../support/stubResponses';
 
 const ADMIN = 'dana.whitlock';
 const LONG_NAME =
   'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Santísima Trinidad y Fernández de Córdoba van der Westhuizen III.';
 
-const getButton = (page, name) => page.getByRole('button', {name, exact: true});
-const getField = (page, label) => page.getByLabel(label, {exact: true});
-
 async function submitCredentials(page, username, password) {
-  await getField(page, 'Username').fill(username);
-  await getField(page, 'Password').fill(password);
-  await getButton(page, 'Sign in').click();
+  await fillField(page, 'Username', username);
+  await fillField(page, 'Password', password);
+  await pressButton(page, 'Sign in');
 }
 
 async function openUsers(page) {
-  await getButton(page, 'Settings').click();
-  await page.getByRole('button', {name: /^Users/}).click();
+  await pressButton(page, 'Settings');
+  await pressButton(page, /^Users/);
 }
 
 async function openUser(page, name) {
-  await page.getByRole('button', {name: new RegExp(`^${name}`)}).click();
+  await pressButton(page, new RegExp(`^${name}`));
   await expect(getButton(page, 'Save user')).toBeVisible();
-}
-
-async function confirmDialog(page, label) {
-  await getButton(page.getByRole('alertdialog'), label).click();
 }
 
 /** A browser has no keyboard, so the window shrinks to what an iPhone's leaves. */
@@ -39,52 +42,52 @@ test('sign-in', async ({page, device, captureScreenshot}) => {
   await getButton(page, 'Sign in').waitFor();
   await captureScreenshot('accounts-sign-in');
 
-  await getButton(page, 'Sign in').click();
+  await pressButton(page, 'Sign in');
   await captureScreenshot('accounts-sign-in-required');
 
   await submitCredentials(page, 'victor.hale', 'fictional-demo-password');
-  await page.getByText(/^Account disabled/).waitFor();
+  await waitForText(page, /^Account disabled/);
   await captureScreenshot('accounts-sign-in-disabled');
 
   await submitCredentials(page, ADMIN, 'incorrect password');
-  await page.getByText('Invalid credentials').waitFor();
+  await waitForText(page, 'Invalid credentials');
   await captureWithKeyboard(page, () =>
     captureScreenshot('accounts-sign-in-keyboard'),
   );
 
   for (let attemptCount = 1; attemptCount <= 5; attemptCount += 1) {
-    await getButton(page, 'Sign in').click();
+    await pressButton(page, 'Sign in');
     await page.getByRole('alert').waitFor();
   }
-  await page.getByText(/^Too many attempts/).waitFor();
+  await waitForText(page, /^Too many attempts/);
   await captureScreenshot('accounts-sign-in-throttled');
 
   await device.updateSettings({isOnline: false});
-  await getButton(page, 'Sign in').click();
-  await page.getByText(/^Can’t reach the server/).waitFor();
+  await pressButton(page, 'Sign in');
+  await waitForText(page, /^Can’t reach the server/);
   await captureScreenshot('accounts-sign-in-unreachable');
 });
 
 test('passwords', async ({page, signIn, captureScreenshot}) => {
   await signIn('lena.fischer');
-  await getField(page, 'New password').fill('otter plum lantern');
-  await getButton(page, 'Show password').click();
+  await fillField(page, 'New password', 'otter plum lantern');
+  await pressButton(page, 'Show password');
   await captureScreenshot('accounts-choose-password');
 
   await captureWithKeyboard(page, () =>
     captureScreenshot('accounts-choose-password-keyboard'),
   );
 
-  await getField(page, 'New password').fill('passwordpassword');
-  await getButton(page, 'Save and continue').click();
-  await page.getByText(/too easy to guess/).waitFor();
+  await fillField(page, 'New password', 'passwordpassword');
+  await pressButton(page, 'Save and continue');
+  await waitForText(page, /too easy to guess/);
   await captureScreenshot('accounts-choose-password-refused');
 
-  await getField(page, 'New password').fill('otter plum lantern');
-  await getButton(page, 'Save and continue').click();
-  await getButton(page, 'Settings').click();
-  await page.getByRole('button', {name: 'Change password'}).click();
-  await getField(page, 'Current password').waitFor();
+  await fillField(page, 'New password', 'otter plum lantern');
+  await pressButton(page, 'Save and continue');
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Change password');
+  await waitForText(page, 'Current password');
   await captureScreenshot('accounts-change-password');
 });
 
@@ -98,40 +101,56 @@ test('session', async ({page, signIn, signInToApi, captureScreenshot}) => {
   await getButton(page, 'Retry').waitFor();
   await captureScreenshot('accounts-profile-failure');
 
-  await getButton(page, 'Retry').click();
+  await pressButton(page, 'Retry');
   await getButton(page, 'Check again').waitFor();
   await captureScreenshot('accounts-no-access');
 
   await adminApi.post(`${userPath}/revoke-sessions`, {});
-  await getButton(page, 'Check again').click();
-  await page.getByText(/^You were signed out/).waitFor();
+  await pressButton(page, 'Check again');
+  await waitForText(page, /^You were signed out/);
   await captureScreenshot('accounts-session-ended');
+});
+
+test.describe('render error', () => {
+  test.use({expectedErrorPattern: /failure during render/});
+
+  test('recovery', async ({page, device, signIn, captureScreenshot}) => {
+    await signIn(ADMIN);
+    await pressButton(page, 'Settings');
+    await device.evaluateAdapters(({clock}) => {
+      clock.getTimeZone = () => {
+        throw new Error('failure during render');
+      };
+    });
+    await pressButton(page, /^Organization/);
+    await waitForText(page, 'Reload the app');
+    await captureScreenshot('accounts-recovery');
+  });
 });
 
 test('user list', async ({page, device, signIn, captureScreenshot}) => {
   await signIn(ADMIN);
-  await getButton(page, 'Settings').click();
-  const heldRoutes = [];
-  await page.route('**/users?*', route => heldRoutes.push(route));
-  await page.getByRole('button', {name: /^Users/}).click();
+  await pressButton(page, 'Settings');
+  await stubResponses(page, '**/users?*');
+  await pressButton(page, /^Users/);
   await captureScreenshot('accounts-users-loading');
 
   await page.unrouteAll({behavior: 'ignoreErrors'});
-  await page.getByRole('radio', {name: /^Disabled/}).click();
-  await page.getByText('Victor Hale').waitFor();
+  await selectRadio(page, /^Disabled/);
+  await waitForText(page, 'Victor Hale');
   await captureScreenshot('accounts-users-disabled');
 
-  await page.getByRole('radio', {name: /^Active/}).click();
-  await page.getByText('Marco Reyes').waitFor();
+  await selectRadio(page, /^Active/);
+  await waitForText(page, 'Marco Reyes');
   await captureScreenshot('accounts-users');
 
-  await getField(page, 'Search name or username').fill('zzz');
-  await page.getByText('No matches').waitFor();
+  await fillSearch(page, 'zzz');
+  await waitForText(page, 'No matches');
   await captureScreenshot('accounts-users-no-results');
 
   await device.updateSettings({isOnline: false});
-  await getButton(page, 'Clear search').click();
-  await page.getByText('Not available offline').waitFor();
+  await pressButton(page, 'Clear search');
+  await waitForText(page, 'Not available offline');
   await captureScreenshot('accounts-users-offline');
 });
 
@@ -141,22 +160,22 @@ test('user edit', async ({page, signIn, captureScreenshot}) => {
   await openUser(page, 'Marco Reyes');
   await captureScreenshot('accounts-user-edit');
 
-  await getButton(page, 'Reset password').click();
+  await pressButton(page, 'Reset password');
   await captureScreenshot('accounts-reset-dialog');
-  await confirmDialog(page, 'Reset password');
-  await page.getByText('Sent by email').waitFor();
+  await pressDialogButton(page, 'Reset password');
+  await waitForText(page, 'Sent by email');
   await captureScreenshot('accounts-credential-mailed');
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'Done');
 
   await page.getByRole('switch', {name: 'Active'}).click();
-  await getButton(page, 'Save user').click();
-  await page.getByText('Disable this driver?').waitFor();
+  await pressButton(page, 'Save user');
+  await waitForText(page, 'Disable this driver?');
   await captureScreenshot('accounts-disable-driver');
-  await confirmDialog(page, 'Cancel');
+  await pressDialogButton(page, 'Cancel');
 
   await getButton(page, 'Delete user').scrollIntoViewIfNeeded();
   await captureScreenshot('accounts-user-permissions');
-  await getButton(page, 'Delete user').click();
+  await pressButton(page, 'Delete user');
   await captureScreenshot('accounts-delete-dialog');
 });
 
@@ -167,40 +186,40 @@ test('own account', async ({page, signIn, captureScreenshot}) => {
   await captureScreenshot('accounts-own-account');
 
   await page.getByRole('tab', {name: 'User', exact: true}).click();
-  await getButton(page, 'Save user').click();
-  await confirmDialog(page, 'Give up the role');
-  await page.getByText(/needs one active admin/).waitFor();
+  await pressButton(page, 'Save user');
+  await pressDialogButton(page, 'Give up the role');
+  await waitForText(page, /needs one active admin/);
   await captureScreenshot('accounts-last-admin');
 });
 
 test('new user', async ({page, signIn, captureScreenshot}) => {
   await signIn(ADMIN);
   await openUsers(page);
-  await getButton(page, 'Add user').click();
-  await getField(page, 'Email').fill('not an address');
-  await getButton(page, 'Create user').click();
+  await pressButton(page, 'Add user');
+  await fillField(page, 'Email', 'not an address');
+  await pressButton(page, 'Create user');
   await captureScreenshot('accounts-user-errors');
 
-  await getField(page, 'Display name').fill(LONG_NAME);
-  await getField(page, 'Username').fill('maximiliana');
-  await getField(page, 'Email').fill('');
-  await page.getByRole('radio', {name: 'Coordinator'}).click();
+  await fillField(page, 'Display name', LONG_NAME);
+  await fillField(page, 'Username', 'maximiliana');
+  await fillField(page, 'Email', '');
+  await selectRadio(page, 'Coordinator');
   await page.route(
     '**/users',
     route => route.fetch().then(() => route.abort()),
     {times: 1},
   );
-  await getButton(page, 'Create user').click();
-  await page.getByText('Not saved').waitFor();
-  await getButton(page, 'Create user').click();
-  await page.getByText('The user was already created').waitFor();
+  await pressButton(page, 'Create user');
+  await waitForText(page, 'Not saved');
+  await pressButton(page, 'Create user');
+  await waitForText(page, 'The user was already created');
   await captureScreenshot('accounts-credential-replayed');
 
-  await getButton(page, 'Issue a new password').click();
-  await page.getByText('Not sent by email').waitFor();
+  await pressButton(page, 'Issue a new password');
+  await waitForText(page, 'Not sent by email');
   await captureScreenshot('accounts-credential');
 
-  await getButton(page, 'Done').click();
-  await page.getByText(LONG_NAME).waitFor();
+  await pressButton(page, 'Done');
+  await waitForText(page, LONG_NAME);
   await captureScreenshot('accounts-users-long-name');
 });

@@ -1,36 +1,34 @@
 import {expect, test} from '../support/fixtures';
+import {
+  fillField,
+  fillSearch,
+  openTab,
+  pressButton,
+  selectRadio,
+  waitForText,
+} from '../support/interactions';
+import {stubResponses} from '../support/stubResponses';
 
 const LONG_NAME =
   'The Original Fernhill and District Cooperative Wholesale Bakery, Delicatessen and Fine Cheese Emporium on Orchard Avenue';
 
-const pressButton = (page, name) =>
-  page.getByRole('button', {name, exact: true}).click();
-const fillField = (page, label, text) =>
-  page.getByLabel(label, {exact: true}).fill(text);
-const waitForText = (page, text) =>
-  expect(page.getByText(text).last()).toBeVisible();
-
-async function openDirectory(page) {
-  await page.getByRole('tab', {name: 'Buyers'}).click();
-}
-
 async function openBuyer(page, name) {
-  await fillField(page, 'Search buyers', name.slice(0, 30));
-  await page.getByRole('button', {name: new RegExp(`^${name}, `)}).click();
+  await fillSearch(page, name.slice(0, 30));
+  await pressButton(page, new RegExp(`^${name}, `));
   await expect(page.getByRole('heading', {name})).toBeVisible();
 }
 
 test('directory', async ({page, signIn, captureScreenshot}) => {
   await signIn('sam.okafor');
-  await openDirectory(page);
+  await openTab(page, 'Buyers');
   await waitForText(page, 'Location set');
   await captureScreenshot('buyers-list');
 
-  await page.getByRole('radio', {name: /^Needs location/}).click();
+  await selectRadio(page, /^Needs location/);
   await expect(page.getByText('Location set')).toHaveCount(0);
   await captureScreenshot('buyers-needs-location');
 
-  await fillField(page, 'Search buyers', 'zucchini');
+  await fillSearch(page, 'zucchini');
   await waitForText(page, 'No matches');
   await captureScreenshot('buyers-no-results');
 });
@@ -41,27 +39,18 @@ test('directory without rows', async ({
   signIn,
   captureScreenshot,
 }) => {
-  let resolveResponse;
-  let response = new Promise(resolve => {
-    resolveResponse = resolve;
-  });
-  await page.route(`${server.url}/buyers**`, async route =>
-    route.fulfill({
-      headers: {'access-control-allow-origin': '*'},
-      ...(await response),
-    }),
-  );
+  const setResponse = await stubResponses(page, `${server.url}/buyers**`);
   await signIn('sam.okafor');
-  await openDirectory(page);
+  await openTab(page, 'Buyers');
   await captureScreenshot('buyers-loading');
 
-  resolveResponse({status: 500});
+  await setResponse({status: 500});
   await waitForText(page, 'Couldn’t load this');
   await captureScreenshot('buyers-load-failed');
 
-  response = {
+  await setResponse({
     json: {items: [], nextCursor: null, allCount: 0, needsLocationCount: 0},
-  };
+  });
   await pressButton(page, 'Retry');
   await waitForText(page, 'No buyers yet');
   await captureScreenshot('buyers-empty');
@@ -78,7 +67,7 @@ test('detail', async ({page, signIn, signInToApi, captureScreenshot}) => {
     lng: -122.4301,
   });
   await signIn('dana.whitlock');
-  await openDirectory(page);
+  await openTab(page, 'Buyers');
   await openBuyer(page, 'Juniper Market');
   await captureScreenshot('buyers-detail');
   await page.getByText('A buyer with open orders').scrollIntoViewIfNeeded();
@@ -89,7 +78,7 @@ test('detail', async ({page, signIn, signInToApi, captureScreenshot}) => {
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Back');
-  await fillField(page, 'Search buyers', 'orchard cheese');
+  await fillSearch(page, 'orchard cheese');
   await waitForText(page, LONG_NAME);
   await captureScreenshot('buyers-list-long-name');
   await openBuyer(page, LONG_NAME);
@@ -106,7 +95,7 @@ test('detail', async ({page, signIn, signInToApi, captureScreenshot}) => {
 
 test('form', async ({page, signIn, captureScreenshot}) => {
   await signIn('sam.okafor');
-  await openDirectory(page);
+  await openTab(page, 'Buyers');
   await pressButton(page, 'Add buyer');
   await captureScreenshot('buyers-form-new');
 
@@ -133,7 +122,7 @@ test('form', async ({page, signIn, captureScreenshot}) => {
 
 test('capture access', async ({page, device, signIn, captureScreenshot}) => {
   await signIn('sam.okafor');
-  await openDirectory(page);
+  await openTab(page, 'Buyers');
   await openBuyer(page, 'Birchwood Bodega');
   await captureScreenshot('buyers-detail-no-location');
 
@@ -157,7 +146,7 @@ test('capture access', async ({page, device, signIn, captureScreenshot}) => {
 
 test('capture fixes', async ({page, device, signIn, captureScreenshot}) => {
   await signIn('sam.okafor');
-  await openDirectory(page);
+  await openTab(page, 'Buyers');
   await openBuyer(page, 'Juniper Market');
   await device.updateSettings({fixAccuracyM: null});
   await pressButton(page, 'Capture location here');
@@ -187,7 +176,7 @@ test('capture fixes', async ({page, device, signIn, captureScreenshot}) => {
 
 test('coordinates', async ({page, signIn, captureScreenshot}) => {
   await signIn('sam.okafor');
-  await openDirectory(page);
+  await openTab(page, 'Buyers');
   await openBuyer(page, 'Birchwood Bodega');
   await pressButton(page, 'Enter coordinates');
   await fillField(
@@ -216,7 +205,7 @@ test('offline', async ({
 }) => {
   await signIn('sam.okafor');
   await device.waitForFirstSync();
-  await openDirectory(page);
+  await openTab(page, 'Buyers');
   await device.updateSettings({isOnline: false});
   await openBuyer(page, 'Birchwood Bodega');
   await pressButton(page, 'Capture location here');

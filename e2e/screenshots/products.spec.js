@@ -1,13 +1,21 @@
 import {expect, test} from '../support/fixtures';
+import {
+  fillField,
+  fillSearch,
+  getButton,
+  openTab,
+  pressButton,
+  selectRadio,
+  waitForText,
+} from '../support/interactions';
+import {stubResponses} from '../support/stubResponses';
 
 const LONG_NAME =
   'Abruzzo extra virgin olive oil from the hillside groves of the upper valley, early harvest, cold-pressed and unfiltered.';
 
-const getButton = (page, name) => page.getByRole('button', {name});
-
 async function openCatalog({page, signIn}) {
   await signIn('dana.whitlock');
-  await page.getByRole('tab', {name: 'Products'}).click();
+  await openTab(page, 'Products');
 }
 
 test('catalog', async ({
@@ -21,7 +29,7 @@ test('catalog', async ({
   await page.getByRole('radio', {name: /^Inactive, \d/}).waitFor();
   await captureScreenshot('products-list');
 
-  await page.getByRole('radio', {name: /^Inactive/}).click();
+  await selectRadio(page, /^Inactive/);
   await getButton(page, /^Reactivate/)
     .first()
     .waitFor();
@@ -29,8 +37,8 @@ test('catalog', async ({
 
   const api = await signInToApi('dana.whitlock');
   const {items} = await api.get('/products?active=false');
-  await getButton(page, `${items[0].name}, ${items[0].productCode}`).click();
-  await page.getByText('It can’t be ordered.').waitFor();
+  await pressButton(page, new RegExp(`^${items[0].name}, `));
+  await waitForText(page, 'It can’t be ordered.');
   await captureScreenshot('products-edit-inactive');
 
   for (const {id} of items) {
@@ -42,19 +50,19 @@ test('catalog', async ({
     unit: 'Pallet of 12 drums',
     priceCents: 99999999,
   });
-  await getButton(page, 'Back').click();
-  await page.getByText('No inactive products').waitFor();
+  await pressButton(page, 'Back');
+  await waitForText(page, 'No inactive products');
   await captureScreenshot('products-inactive-empty');
 
-  await page.getByRole('radio', {name: /^Active/}).click();
-  await page.getByText('Price per unit').waitFor();
+  await selectRadio(page, /^Active/);
+  await waitForText(page, 'Price per unit');
   await captureScreenshot('products-long-content');
 
-  await page.getByLabel('Search name or ID').fill('zzzz');
-  await page.getByText('No matches').waitFor();
+  await fillSearch(page, 'zzzz');
+  await waitForText(page, 'No matches');
   await captureScreenshot('products-no-results');
 
-  await getButton(page, 'Clear search').click();
+  await pressButton(page, 'Clear search');
   await device.updateSettings({isOnline: false});
   await expect(getButton(page, 'Add product')).toBeDisabled();
   await captureScreenshot('products-offline');
@@ -64,20 +72,20 @@ test('form', async ({page, signIn, signInToApi, captureScreenshot}) => {
   const api = await signInToApi('dana.whitlock');
   const [first, second] = (await api.get('/products')).items;
   await openCatalog({page, signIn});
-  await getButton(page, `${first.name}, ${first.productCode}`).click();
-  await page.getByLabel('Product ID').fill(second.productCode);
-  await getButton(page, 'Save product').click();
-  await page.getByText('ID already in use').waitFor();
+  await pressButton(page, new RegExp(`^${first.name}, `));
+  await fillField(page, 'Product ID', second.productCode);
+  await pressButton(page, 'Save product');
+  await waitForText(page, 'ID already in use');
   await captureScreenshot('products-edit-duplicate');
 
-  await getButton(page, 'Delete product').click();
+  await pressButton(page, 'Delete product');
   await captureScreenshot('products-deactivate-dialog');
-  await getButton(page, 'Deactivate').click();
+  await pressButton(page, 'Deactivate');
 
-  await getButton(page, 'Add product').click();
+  await pressButton(page, 'Add product');
   await captureScreenshot('products-new');
-  await page.getByLabel('Price', {exact: true}).fill('1,250');
-  await getButton(page, 'Save product').click();
+  await fillField(page, 'Price', '1,250');
+  await pressButton(page, 'Save product');
   await captureScreenshot('products-new-errors');
 });
 
@@ -97,11 +105,11 @@ test('delete without edit', async ({
     priceCents: 1450,
   });
   await signIn(user.username);
-  await getButton(page, /^Almond paste/).click();
+  await pressButton(page, /^Almond paste/);
   await getButton(page, 'Delete product').waitFor();
   await captureScreenshot('products-read-only');
 
-  await getButton(page, 'Delete product').click();
+  await pressButton(page, 'Delete product');
   await captureScreenshot('products-delete-dialog');
 });
 
@@ -111,22 +119,17 @@ test('loading, failed and empty', async ({
   server,
   captureScreenshot,
 }) => {
-  const productRequests = `${server.url}/products**`;
-  const pendingRoutes = [];
-  await page.route(productRequests, route => pendingRoutes.push(route));
+  const setResponse = await stubResponses(page, `${server.url}/products**`);
   await openCatalog({page, signIn});
   await captureScreenshot('products-loading');
 
-  const headers = {'access-control-allow-origin': '*'};
-  await Promise.all(
-    pendingRoutes.map(route => route.fulfill({status: 500, headers})),
-  );
-  await page.getByText('Couldn’t load this').waitFor();
+  await setResponse({status: 500});
+  await waitForText(page, 'Couldn’t load this');
   await captureScreenshot('products-failed');
 
   const json = {items: [], nextCursor: null, activeCount: 0, inactiveCount: 0};
-  await page.route(productRequests, route => route.fulfill({json, headers}));
-  await getButton(page, 'Retry').click();
-  await page.getByText('No products yet').waitFor();
+  await setResponse({json});
+  await pressButton(page, 'Retry');
+  await waitForText(page, 'No products yet');
   await captureScreenshot('products-empty');
 });

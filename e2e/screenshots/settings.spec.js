@@ -1,23 +1,34 @@
 import {createApiClient} from '../../dev/testing/createApiClient';
 import {test} from '../support/fixtures';
-
-const getButton = (page, name) => page.getByRole('button', {name});
+import {
+  fillField,
+  fillSearch,
+  getButton,
+  openTab,
+  pressButton,
+  selectRadio,
+  waitForText,
+} from '../support/interactions';
 
 async function openSettings({page, signIn}, username = 'dana.whitlock') {
   await signIn(username);
-  await getButton(page, 'Settings').click();
+  await pressButton(page, 'Settings');
 }
 
 test('admin', async ({page, signIn, device, captureScreenshot}) => {
   await openSettings({page, signIn});
-  await page.getByText(/^\d+ active/).waitFor();
+  await waitForText(page, /^\d+ active/);
   await captureScreenshot('settings-admin');
 
-  await getButton(page, /^Privacy/).click();
-  await captureScreenshot('settings-privacy');
-  await getButton(page, 'Back').click();
+  await pressButton(page, /^Map app/);
+  await captureScreenshot('settings-map-app');
+  await pressButton(page, 'Close');
 
-  await getButton(page, /Every route starts/).click();
+  await pressButton(page, /^Privacy/);
+  await captureScreenshot('settings-privacy');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, /Every route starts/);
   await captureScreenshot('settings-depot');
   await device.updateSettings({isOnline: false});
   await captureScreenshot('settings-depot-offline');
@@ -25,24 +36,24 @@ test('admin', async ({page, signIn, device, captureScreenshot}) => {
 
 test('organization', async ({page, signIn, captureScreenshot}) => {
   await openSettings({page, signIn});
-  await getButton(page, /^Organization/).click();
+  await pressButton(page, /^Organization/);
   await captureScreenshot('settings-organization');
 
-  await getButton(page, /^Time zone/).click();
+  await pressButton(page, /^Time zone/);
   await captureScreenshot('settings-time-zone-picker');
-  await page.getByLabel('Search city or country').fill('zzzz');
+  await fillSearch(page, 'zzzz');
   await captureScreenshot('settings-picker-no-results');
-  await getButton(page, 'Close').last().click();
+  await pressButton(page, 'Close');
 
-  await getButton(page, /^Currency/).click();
+  await pressButton(page, /^Currency/);
   await captureScreenshot('settings-currency-picker');
-  await page.getByLabel('Search name or code').fill('eur');
-  await page.getByRole('radio', {name: /^Euro/}).click();
-  await getButton(page, 'Save settings').click();
+  await fillSearch(page, 'eur');
+  await selectRadio(page, /^Euro/);
+  await pressButton(page, 'Save settings');
   await captureScreenshot('settings-currency-dialog');
 
-  await getButton(page, 'Cancel').last().click();
-  await page.getByLabel('Average speed').fill('500');
+  await pressButton(page, 'Cancel');
+  await fillField(page, 'Average speed', '500');
   await captureScreenshot('settings-organization-error');
 });
 
@@ -53,19 +64,19 @@ test('user with an unsent capture', async ({
   captureScreenshot,
 }) => {
   await signIn('marco.reyes');
-  await page.getByRole('tab', {name: 'Buyers'}).click();
-  await page.getByRole('radio', {name: /^Needs location/}).click();
+  await openTab(page, 'Buyers');
+  await selectRadio(page, /^Needs location/);
   await getButton(page, /No location$/)
     .first()
     .click();
-  await getButton(page, 'Capture location here').click();
+  await pressButton(page, 'Capture location here');
   await device.updateSettings({isOnline: false});
-  await getButton(page, 'Save location').click();
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Settings').click();
+  await pressButton(page, 'Save location');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Settings');
   await captureScreenshot('settings-user-offline');
 
-  await getButton(page, 'Sign out').click();
+  await pressButton(page, 'Sign out');
   await captureScreenshot('settings-sign-out-dialog');
 });
 
@@ -92,24 +103,24 @@ test('new organization', async ({
     clock.setTimeZone('Europe/Berlin'),
   );
   await signIn('dana', password);
-  await page.getByText('0 of 4 done').waitFor();
+  await waitForText(page, '0 of 4 done');
   await captureScreenshot('settings-checklist-start');
 
-  await getButton(page, 'Finish later').click();
-  await getButton(page, 'Settings').click();
+  await pressButton(page, 'Finish later');
+  await pressButton(page, 'Settings');
   await captureScreenshot('settings-new-organization');
-  await getButton(page, /^Finish setting up/).click();
+  await pressButton(page, /^Finish setting up/);
 
-  await getButton(page, 'Set currency').click();
+  await pressButton(page, 'Set currency');
   await captureScreenshot('settings-organization-proposed');
-  await page.getByLabel('Business name').fill('Wren Bay Provisions');
-  await getButton(page, 'Save settings').click();
+  await fillField(page, 'Business name', 'Wren Bay Provisions');
+  await pressButton(page, 'Save settings');
 
-  await getButton(page, 'Set depot').click();
-  await getButton(page, 'Save depot').click();
+  await pressButton(page, 'Set depot');
+  await pressButton(page, 'Save depot');
   await captureScreenshot('settings-depot-missing');
-  await getButton(page, 'Capture location here').click();
-  await getButton(page, 'Save location').click();
+  await pressButton(page, 'Capture location here');
+  await pressButton(page, 'Save location');
   await getButton(page, 'Add a product').waitFor();
   await captureScreenshot('settings-checklist-products');
 
@@ -126,8 +137,8 @@ test('new organization', async ({
     city: 'Fernhill',
   });
   await addUser({username: 'sam', displayName: 'Sam Okafor'});
-  await getButton(page, 'Add a product').click();
-  await getButton(page, 'Back').click();
-  await page.getByText('4 of 4 done').waitFor();
+  await pressButton(page, 'Add a product');
+  await pressButton(page, 'Back');
+  await waitForText(page, '4 of 4 done');
   await captureScreenshot('settings-checklist-complete');
 });

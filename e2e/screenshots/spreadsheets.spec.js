@@ -1,20 +1,25 @@
 import {expect, test} from '../support/fixtures';
+import {
+  getButton,
+  openTab,
+  pressButton,
+  selectRadio,
+  waitForText,
+} from '../support/interactions';
+import {stubResponses} from '../support/stubResponses';
 
-const CORS_HEADERS = {'access-control-allow-origin': '*'};
 const LONG_NAME =
-  'Abruzzo extra virgin olive oil from the hillside groves of the upper valley - early harvest - cold-pressed and unfiltered';
-
-const getButton = (page, name) => page.getByRole('button', {name});
+  'Abruzzo extra virgin olive oil from the hillside groves of the upper valley - early harvest - cold-pressed and unblended';
 
 async function openMenu({page, signIn}, tabName) {
   await signIn('dana.whitlock');
-  await page.getByRole('tab', {name: tabName}).click();
-  await getButton(page, 'Import and export').click();
+  await openTab(page, tabName);
+  await pressButton(page, 'Import and export');
 }
 
 async function chooseFile({page, device}, name, lines) {
   await device.setNextFile(name, lines.join('\n'));
-  await getButton(page, /^(Choose (a|another)|Change) file$/).click();
+  await pressButton(page, /^(Choose (a|another)|Change) file$/);
 }
 
 /** Fictional buyers: new ones, the first stored ones with and without a change, and two mistakes. */
@@ -57,7 +62,7 @@ test('buyer import', async ({
   await openMenu({page, signIn}, 'Buyers');
   await captureScreenshot('spreadsheets-menu');
 
-  await getButton(page, /^Import a file/).click();
+  await pressButton(page, /^Import a file/);
   await captureScreenshot('spreadsheets-import-intro');
 
   await chooseFile(
@@ -65,20 +70,20 @@ test('buyer import', async ({
     'buyers-january.csv',
     buildBuyerLines(items),
   );
-  await page.getByText('2 rows have problems').waitFor();
+  await waitForText(page, '2 rows have problems');
   await captureScreenshot('spreadsheets-import-preview');
 
-  await getButton(page, 'Sales rep, Not imported').click();
+  await pressButton(page, 'Sales rep, Not imported');
   await captureScreenshot('spreadsheets-import-column-sheet');
 
-  await page.getByRole('radio', {name: 'Contact'}).click();
-  await page.getByText('2 rows have problems').waitFor();
+  await selectRadio(page, 'Contact');
+  await waitForText(page, '2 rows have problems');
   await page.getByRole('checkbox').click();
   await page.getByText('Lantern Bakery').scrollIntoViewIfNeeded();
   await captureScreenshot('spreadsheets-import-rows');
 
-  await getButton(page, /^Import \d+ buyers/).click();
-  await page.getByText(/buyers imported/).waitFor();
+  await pressButton(page, /^Import \d+ buyers/);
+  await waitForText(page, /buyers imported/);
   await captureScreenshot('spreadsheets-import-result');
 });
 
@@ -90,69 +95,67 @@ test('product import problems', async ({
   captureScreenshot,
 }) => {
   await openMenu({page, signIn}, 'Products');
-  await getButton(page, /^Import a file/).click();
+  await pressButton(page, /^Import a file/);
   await chooseFile({page, device}, 'catalog.pdf', ['%PDF-1.7']);
-  await page.getByText('This file can’t be imported').waitFor();
+  await waitForText(page, 'This file can’t be imported');
   await captureScreenshot('spreadsheets-import-refused');
 
-  const pendingRoute = new Promise(resolve => {
-    page.route(`${server.url}/products/import*`, resolve, {times: 1});
-  });
+  const importUrl = `${server.url}/products/import*`;
+  const setResponse = await stubResponses(page, importUrl);
   await chooseFile(
     {page, device},
     'wholesale-price-list-spring-and-summer-final.csv',
     [
       'SKU;Description;Sold by;Price;Net price',
-      `PN-0000000000-0000000000-00001;${LONG_NAME.slice(0, 120)};pallet;999999,99;1`,
+      `PN-0000000000-0000000000-00001;${LONG_NAME};pallet;999999,99;1`,
       '0042;Sea salt;box;4,35 €;1',
       '0043;Saffron;tin;1,250;1',
     ],
   );
   await captureScreenshot('spreadsheets-import-loading');
 
-  await (await pendingRoute).fulfill({status: 500, headers: CORS_HEADERS});
-  await page.getByText('Couldn’t check the file').waitFor();
+  await setResponse({status: 500});
+  await waitForText(page, 'Couldn’t check the file');
   await captureScreenshot('spreadsheets-import-failed');
 
-  await getButton(page, 'Retry').click();
-  await page.getByText(/could each be/).waitFor();
+  await page.unroute(importUrl);
+  await pressButton(page, 'Retry');
+  await waitForText(page, /could each be/);
   await captureScreenshot('spreadsheets-import-column-conflict');
 
-  await getButton(page, /^Net price/).click();
-  await page.getByRole('radio', {name: 'Not imported'}).click();
+  await pressButton(page, /^Net price/);
+  await selectRadio(page, 'Not imported');
   await page.getByText(/^0042/).scrollIntoViewIfNeeded();
   await device.updateSettings({isOnline: false});
-  await page
-    .getByText(/^You’re offline/)
-    .last()
-    .waitFor();
+  await waitForText(page, /^You’re offline/);
   await captureScreenshot('spreadsheets-import-offline-long-content');
 });
 
 test('exports', async ({page, signIn, server, device, captureScreenshot}) => {
   await signIn('dana.whitlock');
-  await getButton(page, 'Export delivered orders').click();
-  await page.getByText(/order lines$/).waitFor();
+  await pressButton(page, 'Export delivered orders');
+  await waitForText(page, /order lines$/);
   await captureScreenshot('spreadsheets-export-orders');
 
   const json = {code: 'xlsx_too_large', details: {rowCount: 184220}};
-  await page.route(`${server.url}/orders/export?*`, route =>
-    route.fulfill({status: 400, json, headers: CORS_HEADERS}),
-  );
-  await getButton(page, 'Export and share').click();
-  await page.getByText('Too large for XLSX').waitFor();
+  await stubResponses(page, `${server.url}/orders/export?*`, {
+    status: 400,
+    json,
+  });
+  await pressButton(page, 'Export and share');
+  await waitForText(page, 'Too large for XLSX');
   await captureScreenshot('spreadsheets-export-too-large');
 
-  await page.route(`${server.url}/orders/export-summary?*`, route =>
-    route.fulfill({json: {orderCount: 0}, headers: CORS_HEADERS}),
-  );
-  await page.getByRole('radio', {name: 'Last month'}).click();
-  await page.getByText('No deliveries on these dates').waitFor();
+  await stubResponses(page, `${server.url}/orders/export-summary?*`, {
+    json: {orderCount: 0},
+  });
+  await selectRadio(page, 'Last month');
+  await waitForText(page, 'No deliveries on these dates');
   await captureScreenshot('spreadsheets-export-empty');
 
-  await getButton(page, 'Back').click();
-  await page.getByRole('tab', {name: 'Products'}).click();
-  await getButton(page, 'Import and export').click();
+  await pressButton(page, 'Back');
+  await openTab(page, 'Products');
+  await pressButton(page, 'Import and export');
   await device.updateSettings({isOnline: false});
   await expect(getButton(page, /^Export as CSV/)).toBeDisabled();
   await captureScreenshot('spreadsheets-menu-offline');
@@ -165,11 +168,9 @@ test('empty list', async ({page, signIn, server, captureScreenshot}) => {
     allCount: 0,
     needsLocationCount: 0,
   };
-  await page.route(`${server.url}/buyers**`, route =>
-    route.fulfill({json, headers: CORS_HEADERS}),
-  );
+  await stubResponses(page, `${server.url}/buyers**`, {json});
   await signIn('dana.whitlock');
-  await page.getByRole('tab', {name: 'Buyers'}).click();
+  await openTab(page, 'Buyers');
   await getButton(page, 'Import a file').waitFor();
   await captureScreenshot('spreadsheets-empty-list');
 });

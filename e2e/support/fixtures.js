@@ -16,6 +16,9 @@ async function getDemoPassword(server, username) {
 }
 
 export const test = baseTest.extend({
+  /** Matches the errors that a test causes on purpose. */
+  expectedErrorPattern: [null, {option: true}],
+
   // Playwright reads a fixture's dependencies from this pattern.
   // eslint-disable-next-line no-empty-pattern
   async server({}, provide) {
@@ -25,7 +28,7 @@ export const test = baseTest.extend({
   },
 
   /** The preview, open at the sign-in screen of this test's own server. */
-  async page({page, server}, provide) {
+  async page({page, server, expectedErrorPattern}, provide) {
     const violations = await monitorPage(page, server.url);
     // Metro's sockets get a silent peer, so that an edit cannot reload the page.
     await page.routeWebSocket(/\/(hot|message)\b/, () => {});
@@ -35,7 +38,9 @@ export const test = baseTest.extend({
     );
     await provide(page);
     await page.goto('about:blank');
-    expect(violations).toEqual([]);
+    expect(
+      violations.filter(text => !expectedErrorPattern?.test(text)),
+    ).toEqual([]);
   },
 
   device: ({page}, provide) => provide(createDeviceControls(page)),

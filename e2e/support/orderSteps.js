@@ -1,22 +1,6 @@
-import {expect} from '@playwright/test';
+import {fillField, fillSearch, pressButton, waitForText} from './interactions';
 
-export function pressButton(page, name) {
-  return page.getByRole('button', {name, exact: true}).click();
-}
-
-export function fillField(page, label, text) {
-  return page.getByRole('textbox', {name: label, exact: true}).fill(text);
-}
-
-export function fillSearch(page, text) {
-  return page.getByRole('searchbox').fill(text);
-}
-
-export function waitForText(page, text) {
-  return expect(
-    page.getByText(text).filter({visible: true}).last(),
-  ).toBeVisible();
-}
+export {fillField, fillSearch, pressButton, waitForText};
 
 /** Opens the newest listed order of `buyerName`. */
 export async function openOrder(page, buyerName) {
