@@ -11,6 +11,7 @@ import {
   getOrder,
   getOrderStatuses,
   getRoute,
+  putRoute,
   startRoutingServer,
   undoStop,
 } from './route-fixtures.js';
@@ -189,4 +190,21 @@ test('repeating the delivery of a reopened stop with a returned order changes no
   const route = await expectSuccess(deliverStop(admin, stop));
 
   assert.deepEqual(await expectSuccess(deliverStop(admin, stop)), route);
+});
+
+test('a reopened route with a returned order can be neither edited nor cancelled', async () => {
+  const stop = await completePartlyDeliveredStop();
+  await admin.post(`/orders/${stop.orderIds[0]}/undo-delivery`);
+  const route = await getRoute(admin, {id: stop.routeId});
+
+  assertError(
+    await admin.delete(`/routes/${route.id}`),
+    409,
+    'route_not_editable',
+  );
+  assertError(
+    await putRoute(admin, route, {date: '2030-03-05'}),
+    409,
+    'route_not_editable',
+  );
 });

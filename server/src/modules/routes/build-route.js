@@ -21,9 +21,12 @@ function getEstimate(row) {
   };
 }
 
-/** One delivered order counts, even while the rest of its stop is undelivered. */
+/** One delivered or returned order counts, even while the rest of its stop is open. */
 function hasOutcome(stop) {
-  return stop.outcome !== null || stop.orders.some(order => order.deliveredAt);
+  return (
+    stop.outcome !== null ||
+    stop.orders.some(order => order.deliveredAt || order.isReturned)
+  );
 }
 
 /** Builds a Route from a row of read-repository.js. */
