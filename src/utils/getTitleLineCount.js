@@ -1,8 +1,6 @@
-import {PixelRatio} from 'react-native';
-
-const LARGE_FONT_SCALE = 1.2;
+import {isFontScaleLarge} from './isFontScaleLarge';
 
 /** Returns 2 at a large font scale, where one line would cut most titles short. */
 export function getTitleLineCount() {
-  return PixelRatio.getFontScale() > LARGE_FONT_SCALE ? 2 : 1;
+  return isFontScaleLarge() ? 2 : 1;
 }

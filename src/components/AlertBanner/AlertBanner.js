@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    maxWidth: '40%',
+    maxWidth: '50%',
     justifyContent: 'center',
     marginLeft: -spacing.sm,
     marginRight: -spacing.md,

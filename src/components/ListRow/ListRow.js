@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {sizes, spacing} from '../../constants/theme';
 import {getTitleLineCount} from '../../utils/getTitleLineCount';
+import {isFontScaleLarge} from '../../utils/isFontScaleLarge';
 import {RowDivider} from '../RowDivider/RowDivider';
 import {ThemedIcon} from '../ThemedIcon/ThemedIcon';
 import {ThemedText} from '../ThemedText/ThemedText';
@@ -25,6 +26,7 @@ import {TouchTarget} from '../TouchTarget/TouchTarget';
  * @param {number} [props.supportLines] 0 removes the limit.
  * @param {React.ReactNode} [props.children] Further lines below `support`.
  * @param {React.ReactNode} [props.trailing] Never truncated.
+ * @param {boolean} [props.isTrailingStackable] A large font moves `trailing` below the text.
  * @param {boolean} [props.hasChevron]
  * @param {boolean} [props.hasDivider] Draws a line above the row, from the text.
  * @param {boolean} [props.isSpacious] The 68 point height of a screen's main list.
@@ -42,6 +44,7 @@ export function ListRow({
   supportLines = 2,
   children,
   trailing,
+  isTrailingStackable = false,
   hasChevron = false,
   hasDivider = false,
   isSpacious = false,
@@ -50,6 +53,7 @@ export function ListRow({
 }) {
   const Container =
     containerProps.onPress || containerProps.onLongPress ? TouchTarget : View;
+  const isStacked = isTrailingStackable && isFontScaleLarge();
 
   return (
     <Container style={[styles.row, style]} {...containerProps}>
@@ -70,8 +74,13 @@ export function ListRow({
             </ThemedText>
           )}
           {children}
+          {trailing && isStacked && (
+            <View style={styles.stackedTrailing}>{trailing}</View>
+          )}
         </View>
-        {trailing && <View style={styles.trailing}>{trailing}</View>}
+        {trailing && !isStacked && (
+          <View style={styles.trailing}>{trailing}</View>
+        )}
         {hasChevron && (
           <ThemedIcon name="chevron-right" size={22} style={styles.chevron} />
         )}
@@ -100,5 +109,6 @@ const styles = StyleSheet.create({
   spaciousBody: {minHeight: 68},
   texts: {flex: 1, paddingVertical: 9},
   trailing: {alignItems: 'flex-end', gap: 2},
+  stackedTrailing: {alignItems: 'flex-start', paddingTop: spacing.xs},
   chevron: {marginLeft: -spacing.xs, marginRight: -spacing.sm},
 });

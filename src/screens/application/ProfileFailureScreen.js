@@ -20,6 +20,7 @@ export const ProfileFailureScreen = observer(function ProfileFailureScreen() {
       action={
         <>
           <ThemedButton
+            icon="refresh"
             label={strings.common.retry}
             onPress={() => sync.synchronize()}
           />

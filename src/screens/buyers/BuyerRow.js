@@ -46,6 +46,7 @@ export const BuyerRow = observer(function BuyerRow({buyer, isFirst, isLast}) {
         title={buyer.name}
         support={buyer.city}
         supportLines={1}
+        isTrailingStackable
         trailing={<StatusChip {...badge} />}
         onPress={() =>
           navigation.navigate(SCREENS.buyerView, {buyerId: buyer.id})

@@ -36,6 +36,7 @@ const RecentOrderRow = observer(function RecentOrderRow({order, hasDivider}) {
           </ThemedText>
         </>
       }
+      isTrailingStackable
       trailing={
         <View style={styles.trailing}>
           <OrderStatusChip status={order.status} />
@@ -117,6 +118,11 @@ export function RecentOrders({buyerId, isRefreshing}) {
 
 const styles = StyleSheet.create({
   heading: {marginTop: -spacing.sm},
-  trailing: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  trailing: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   total: {minWidth: 84},
 });

@@ -84,6 +84,7 @@ export const ProductRow = observer(function ProductRow({
         title={product.name}
         titleLines={isStatic ? 0 : 2}
         support={joinFacts(...details)}
+        isTrailingStackable
         trailing={!canReactivate && priceText}
         onPress={canOpen ? openProduct : undefined}
         style={styles.row}>

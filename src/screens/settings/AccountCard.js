@@ -32,6 +32,7 @@ export const AccountCard = observer(function AccountCard() {
         title={user.displayName}
         support={user.username}
         supportLines={1}
+        isTrailingStackable
         trailing={
           isAdmin && (
             <StatusChip

@@ -49,6 +49,7 @@ export function UserRow({user, isFirst, isLast}) {
         leading={<IconTile name={user.displayName} colorKey={user.id} />}
         title={user.displayName}
         support={!isPending && activity}
+        isTrailingStackable
         trailing={<StatusChip {...badge} />}
         onPress={() =>
           navigation.navigate(SCREENS.userEdit, {userId: user.id})

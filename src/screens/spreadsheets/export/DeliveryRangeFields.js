@@ -3,7 +3,8 @@ import findKey from 'lodash/findKey';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {FilterChip} from '../../../components/FilterChip/FilterChip';
+import {FieldPair} from '../../../components/FieldPair/FieldPair';
+import {FilterChipGroup} from '../../../components/FilterChipGroup/FilterChipGroup';
 import {PickerField} from '../../../components/PickerField/PickerField';
 import {SectionHeading} from '../../../components/SectionHeading/SectionHeading';
 import {strings} from '../../../constants/strings';
@@ -22,7 +23,6 @@ export function DeliveryRangeFields({
 }) {
   const {CalendarPicker} = useAdapters();
   const [editedBoundKey, setEditedBoundKey] = useState(null);
-  const selectedPresetKey = findKey(presetRanges, range);
 
   function handleDateChange(date) {
     setEditedBoundKey(null);
@@ -32,7 +32,7 @@ export function DeliveryRangeFields({
   return (
     <View>
       <SectionHeading title={text.period} />
-      <View style={styles.bounds}>
+      <FieldPair>
         {['startDate', 'endDate'].map(boundKey => (
           <PickerField
             key={boundKey}
@@ -40,21 +40,19 @@ export function DeliveryRangeFields({
             value={format(parseCalendarDate(range[boundKey]), 'MMM d, yyyy')}
             isDisabled={isDisabled}
             onPress={() => setEditedBoundKey(boundKey)}
-            style={styles.bound}
           />
         ))}
-      </View>
-      <View role="radiogroup" style={styles.presets}>
-        {Object.entries(presetRanges).map(([presetKey, presetRange]) => (
-          <FilterChip
-            key={presetKey}
-            label={text.presets[presetKey]}
-            isSelected={presetKey === selectedPresetKey}
-            isDisabled={isDisabled}
-            onPress={() => onChange(presetRange)}
-          />
-        ))}
-      </View>
+      </FieldPair>
+      <FilterChipGroup
+        options={Object.keys(presetRanges).map(presetKey => ({
+          value: presetKey,
+          label: text.presets[presetKey],
+          isDisabled,
+        }))}
+        value={findKey(presetRanges, range)}
+        onChange={presetKey => onChange(presetRanges[presetKey])}
+        style={styles.presets}
+      />
       {editedBoundKey && (
         <CalendarPicker
           title={text[editedBoundKey]}
@@ -68,12 +66,5 @@ export function DeliveryRangeFields({
 }
 
 const styles = StyleSheet.create({
-  bounds: {flexDirection: 'row', gap: spacing.sm},
-  bound: {flex: 1},
-  presets: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    marginTop: spacing.sm,
-  },
+  presets: {marginTop: spacing.sm},
 });

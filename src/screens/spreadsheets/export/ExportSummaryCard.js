@@ -39,6 +39,7 @@ export const ExportSummaryCard = observer(function ExportSummaryCard({
       <ListRow
         accessible
         isSpacious
+        isTrailingStackable
         leading={<IconTile icon="truck-check-outline" tone={tone} />}
         {...getRowProps(summary, isLoading, formatCents)}
       />

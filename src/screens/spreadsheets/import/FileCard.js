@@ -37,7 +37,9 @@ function OutcomeCount({label, count, color, hasDivider}) {
         isTabular>
         {countText}
       </ThemedText>
-      <ThemedText color="onSurfaceVariant">{label}</ThemedText>
+      <ThemedText color="onSurfaceVariant" maxFontSizeMultiplier={1.3}>
+        {label}
+      </ThemedText>
     </View>
   );
 }

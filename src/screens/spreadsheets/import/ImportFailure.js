@@ -41,6 +41,7 @@ export const ImportFailure = observer(function ImportFailure({
           action={
             <ThemedButton
               variant="tonal"
+              icon="refresh"
               label={strings.common.retry}
               isDisabled={isDisabled}
               onPress={() => store.loadPreview()}

@@ -9,6 +9,8 @@ import {StatusChip} from '../../../components/StatusChip/StatusChip';
 import {strings} from '../../../constants/strings';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {formatAddress} from '../../../utils/formatAddress';
+import {formatCoordinates} from '../../../utils/formatCoordinates';
+import {joinFacts} from '../../../utils/joinFacts';
 
 const {preview} = strings.spreadsheets;
 
@@ -19,15 +21,15 @@ const OUTCOME_CHIPS = {
 };
 
 function describeBuyer(buyer) {
-  const {buyerCode, contactName, phone, notes, lat, lng} = buyer;
-  const contact = [buyerCode, contactName, phone].filter(Boolean).join(' · ');
+  const {buyerCode, contactName, phone, notes, lat} = buyer;
+  const contact = joinFacts(buyerCode, contactName, phone);
   return {
     support: [formatAddress(buyer), contact, notes].filter(Boolean).join('\n'),
     children: lat !== null && (
       <IconLabel
         icon="map-marker"
         iconColor="success"
-        label={`${lat.toFixed(5)}, ${lng.toFixed(5)}`}
+        label={formatCoordinates(buyer)}
       />
     ),
   };
@@ -55,6 +57,7 @@ export const PreviewRowList = observer(function PreviewRowList({
             title={row.name}
             supportLines={5}
             hasDivider={index > 0}
+            isTrailingStackable
             trailing={
               <StatusChip
                 label={preview.outcomes[row.outcome]}
