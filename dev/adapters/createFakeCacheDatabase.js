@@ -42,6 +42,10 @@ export function createFakeCacheDatabase({sqlJs, storage}) {
   // As in expo-sqlite, connections to one name share one handle. It stays open
   // until the database is deleted, because it holds the data.
   const openDatabases = new Map();
+  let isAutosaveEnabled = Boolean(storage);
+
+  const saveDatabase = name =>
+    storage.set(buildStorageKey(name), exportBytes(openDatabases.get(name)));
 
   function closeDatabase(name) {
     openDatabases.get(name)?.close();
@@ -59,8 +63,8 @@ export function createFakeCacheDatabase({sqlJs, storage}) {
     }
 
     async function saveIfCommitted() {
-      if (storage && !isInTransaction(getDatabase())) {
-        await storage.set(buildStorageKey(name), exportBytes(getDatabase()));
+      if (isAutosaveEnabled && !isInTransaction(getDatabase())) {
+        await saveDatabase(name);
       }
     }
 
@@ -101,6 +105,11 @@ export function createFakeCacheDatabase({sqlJs, storage}) {
       await storage?.delete(buildStorageKey(name));
     },
 
+    /** For benchmarks: a phone does not copy the whole file after each commit. */
+    disableAutosave() {
+      isAutosaveEnabled = false;
+    },
+    saveDatabase,
     /** The databases opened through this adapter and not deleted since. */
     listDatabaseNames: () => [...openDatabases.keys()],
     /** Every query on `name` then fails with "file is not a database". */

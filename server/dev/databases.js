@@ -22,6 +22,10 @@ function getDatabaseUrl(databaseName) {
   return url.href;
 }
 
+function generateDatabaseName() {
+  return `cratelane_test_${randomBytes(6).toString('hex')}`;
+}
+
 async function executeStatement(databaseName, statement) {
   const database = createDatabase(getDatabaseUrl(databaseName));
   try {
@@ -70,9 +74,21 @@ export function dropDatabase(databaseName) {
   );
 }
 
+/** Copies `sourceName`, which must have no connections, to a database with a random name. */
+export async function createTemporaryCopy(sourceName) {
+  const databaseName = generateDatabaseName();
+  await executeOnServer(sql`
+    CREATE DATABASE ${quoteIdentifier(databaseName)}
+    TEMPLATE ${quoteIdentifier(sourceName)} STRATEGY FILE_COPY`);
+  return {
+    databaseUrl: getDatabaseUrl(databaseName),
+    dropDatabase: () => dropDatabase(databaseName),
+  };
+}
+
 /** Creates a migrated database with a random name on the server of DATABASE_URL. */
 export async function createTemporaryDatabase(dumpSql) {
-  const databaseName = `cratelane_test_${randomBytes(6).toString('hex')}`;
+  const databaseName = generateDatabaseName();
   return {
     databaseUrl: await prepareDatabase(databaseName, dumpSql),
     dropDatabase: () => dropDatabase(databaseName),
