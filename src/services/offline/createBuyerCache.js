@@ -54,13 +54,30 @@ function buildSearchCondition(searchText) {
   ]);
 }
 
+/** A search of one or two characters with a digit also matches a whole customer number. */
+function buildShortQueryCondition(searchText) {
+  const prefixCondition = buildNamePrefixCondition(searchText);
+  if (!prefixCondition || !/\d/.test(searchText)) {
+    return prefixCondition;
+  }
+  // The customer number ends search_text, so few records are parsed.
+  const code = normalizeSearchText(searchText);
+  return joinConditions('OR', [
+    prefixCondition,
+    {
+      sql: "search_text GLOB ? AND length(record ->> 'buyerCode') = ?",
+      params: [`* ${code}`, code.length],
+    },
+  ]);
+}
+
 export function createBuyerCache(database) {
   return {
     ...createFeedTable(database, 'buyers', toRow),
 
     listBuyers({q = '', needsLocation, ...paging}) {
       const condition = joinConditions('AND', [
-        buildNamePrefixCondition(q) || buildSearchCondition(q),
+        buildShortQueryCondition(q) || buildSearchCondition(q),
         needsLocation && {sql: 'NOT has_location'},
       ]);
       return queryPage(

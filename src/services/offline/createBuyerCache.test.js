@@ -40,13 +40,15 @@ describe('search', () => {
         buyerCode: 'C-0231',
       }),
       buildBuyer('Gem Deli', {city: 'Millbrook', phone: '(415) 555-0142'}),
-      buildBuyer('A_B [Foods]*'),
+      buildBuyer('A_B [Foods]*', {buyerCode: 'K7'}),
     ]),
   );
 
   test.each([
     ['castillo', ['Émile Bakery']],
     ['c-0231', ['Émile Bakery']],
+    ['k7', ['A_B [Foods]*']],
+    ['7', []],
     ['millbrook deli', ['Gem Deli']],
     ['415 555-0142', ['Gem Deli']],
     ['deli 0142', ['Gem Deli']],

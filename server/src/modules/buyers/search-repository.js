@@ -12,6 +12,7 @@ export function searchBuyers(database, {needsLocation, ...query}) {
     textColumn: sql`search_text`,
     phoneColumn: sql`phone_digits`,
     hasPrefixSearch: true,
+    codeColumn: sql`buyer_code`,
     filter: needsLocation ? sql`lat IS NULL` : sql`true`,
   };
   return searchRecords(database, source, query);
@@ -24,6 +25,7 @@ export function searchBuyerOptions(database, query) {
     columns: SUMMARY_COLUMNS,
     textColumn: sql`option_search_text`,
     hasPrefixSearch: true,
+    codeColumn: sql`buyer_code`,
   };
   return searchRecords(database, source, query);
 }

@@ -25,6 +25,14 @@ function buildSubstringCondition(source, word) {
     OR ${buildPhoneCondition(source, word)})`;
 }
 
+// Without a digit, the prefix stands alone, so that its index also gives the order.
+function buildShortQueryCondition({codeColumn}, searchText) {
+  const hasPrefix = sql`search_name LIKE escape_search_text(${searchText}) || '%'`;
+  return codeColumn && /\d/.test(searchText)
+    ? sql`(${hasPrefix} OR lower(${codeColumn}) = lower(${searchText}))`
+    : hasPrefix;
+}
+
 /** Builds the condition that a row matches the trimmed `searchText` as typed. */
 export function buildExactCondition(source, searchText) {
   if (searchText === '') {
@@ -34,7 +42,7 @@ export function buildExactCondition(source, searchText) {
     source.hasPrefixSearch &&
     SHORT_QUERY_PATTERN.test(searchText.normalize('NFC'))
   ) {
-    return sql`search_name LIKE escape_search_text(${searchText}) || '%'`;
+    return buildShortQueryCondition(source, searchText);
   }
   const wordConditions = splitWords(searchText).map(word =>
     buildSubstringCondition(source, word),

@@ -15,6 +15,7 @@ import {
  * @property {Sql} [phoneColumn] The digits that phone numbers are matched against.
  * @property {boolean} [hasPrefixSearch] One or two letters or digits match only
  *   the start of the name. For large tables: a trigram index needs three.
+ * @property {Sql} [codeColumn] A code that such a query matches whole if it has a digit.
  * @property {Sql} [filter] A condition that every result meets.
  */
 
