@@ -1,4 +1,3 @@
-import {randomBytes} from 'node:crypto';
 import sql, {raw} from 'sql-template-tag';
 import {Type} from 'typebox';
 import {readConfig} from '../src/config.js';
@@ -16,14 +15,10 @@ const {DATABASE_URL} = readConfig(
   }),
 );
 
-function getDatabaseUrl(databaseName) {
+export function getDatabaseUrl(databaseName) {
   const url = new URL(DATABASE_URL);
   url.pathname = databaseName;
   return url.href;
-}
-
-function generateDatabaseName() {
-  return `cratelane_test_${randomBytes(6).toString('hex')}`;
 }
 
 async function executeStatement(databaseName, statement) {
@@ -39,8 +34,15 @@ async function executeStatement(databaseName, statement) {
   }
 }
 
-function executeOnServer(statement) {
+export function executeOnServer(statement) {
   return executeStatement('postgres', statement);
+}
+
+export async function hasDatabase(databaseName) {
+  const matchCount = await executeOnServer(
+    sql`SELECT FROM pg_database WHERE datname = ${databaseName}`,
+  );
+  return matchCount > 0;
 }
 
 /**
@@ -49,10 +51,7 @@ function executeOnServer(statement) {
  * @param {string} [dumpSql] Loaded before the migrations are applied.
  */
 export async function prepareDatabase(databaseName, dumpSql) {
-  const matchCount = await executeOnServer(
-    sql`SELECT FROM pg_database WHERE datname = ${databaseName}`,
-  );
-  if (matchCount === 0) {
+  if (!(await hasDatabase(databaseName))) {
     await executeOnServer(
       sql`CREATE DATABASE ${quoteIdentifier(databaseName)}`,
     );
@@ -72,25 +71,4 @@ export function dropDatabase(databaseName) {
   return executeOnServer(
     sql`DROP DATABASE ${quoteIdentifier(databaseName)} WITH (FORCE)`,
   );
-}
-
-/** Copies `sourceName`, which must have no connections, to a database with a random name. */
-export async function createTemporaryCopy(sourceName) {
-  const databaseName = generateDatabaseName();
-  await executeOnServer(sql`
-    CREATE DATABASE ${quoteIdentifier(databaseName)}
-    TEMPLATE ${quoteIdentifier(sourceName)} STRATEGY FILE_COPY`);
-  return {
-    databaseUrl: getDatabaseUrl(databaseName),
-    dropDatabase: () => dropDatabase(databaseName),
-  };
-}
-
-/** Creates a migrated database with a random name on the server of DATABASE_URL. */
-export async function createTemporaryDatabase(dumpSql) {
-  const databaseName = generateDatabaseName();
-  return {
-    databaseUrl: await prepareDatabase(databaseName, dumpSql),
-    dropDatabase: () => dropDatabase(databaseName),
-  };
 }

@@ -2,7 +2,7 @@ import closeWithGrace from 'close-with-grace';
 import {program} from 'commander';
 import {runCommand} from '../src/commands/run-command.js';
 import {createDevServer} from './create-dev-server.js';
-import {createTemporaryDatabase} from './databases.js';
+import {createTemporaryDatabase} from './temporary-databases.js';
 import {insertDemoData} from './demo-data/insert-demo-data.js';
 import {testControlEndpoints} from './test-control-endpoints.js';
 

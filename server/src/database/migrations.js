@@ -1,10 +1,9 @@
 import {readdir} from 'node:fs/promises';
 import {basename} from 'node:path';
 import {fileURLToPath} from 'node:url';
-import {runner} from 'node-pg-migrate';
 import sql from 'sql-template-tag';
 
-const MIGRATIONS_DIRECTORY = fileURLToPath(
+export const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL('../../migrations', import.meta.url),
 );
 
@@ -12,6 +11,8 @@ function discardLogLine() {}
 
 /** Applies the pending migrations and resolves with their names. */
 export async function applyMigrations(databaseUrl) {
+  // Loaded on use, because most processes only check for pending migrations.
+  const {runner} = await import('node-pg-migrate');
   const migrations = await runner({
     databaseUrl,
     dir: MIGRATIONS_DIRECTORY,

@@ -5,7 +5,16 @@ import {PATTERN_MESSAGES} from './schema-types.js';
 const MAX_REPORTED_ERROR_COUNT = 20;
 
 function createAjv({coerceTypes}) {
-  return addFormats(new Ajv({allErrors: true, useDefaults: true, coerceTypes}));
+  return addFormats(
+    new Ajv({
+      allErrors: true,
+      useDefaults: true,
+      coerceTypes,
+      // Both passes slow the start. Strict mode still refuses a malformed schema.
+      validateSchema: false,
+      code: {optimize: false},
+    }),
+  );
 }
 
 // Coercing a JSON body would turn `lat: null` into 0 and `true` into 1.

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {after} from 'node:test';
 import sql from 'sql-template-tag';
 import {createAdjustableClock} from '../../dev/create-adjustable-clock.js';
-import {createTemporaryDatabase} from '../../dev/databases.js';
+import {createTemporaryDatabase} from '../../dev/temporary-databases.js';
 import {readDevConfig} from '../../dev/read-dev-config.js';
 import {createServer} from '../../src/create-server.js';
 import {createDatabase} from '../../src/database/create-database.js';
