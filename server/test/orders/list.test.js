@@ -75,6 +75,19 @@ for (const status of ['unrouted', 'archived']) {
   });
 }
 
+test('a search of the archive finds matches behind newer orders', async () => {
+  const oldOrder = await addOrderForBuyer('Harbor Pantry', 'archived');
+  await addOrdersWithStatuses(admin, ['archived', 'archived']);
+  const newOrder = await addOrderForBuyer('Hill Pantry', 'archived');
+
+  const query = {statusGroup: 'archived', q: 'pantry', limit: 1};
+
+  assert.deepEqual(
+    getNumbers(await listAllPages(query)),
+    getNumbers([newOrder, oldOrder]),
+  );
+});
+
 for (const [q, name] of [
   ['cafe', 'Blue Heron Café'],
   ['market JUNIPER', 'Juniper Market'],

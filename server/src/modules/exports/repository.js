@@ -45,11 +45,15 @@ export function findOrderNumberBounds(executor, range) {
 }
 
 export function summarizeDeliveries(executor, range) {
+  // One index scan over all the ids is faster than a subquery per order.
   return executor.queryRow(sql`
-    SELECT count(*) AS order_count,
-      coalesce(sum((SELECT count(*) FROM order_lines WHERE order_id = orders.id)), 0) AS line_count,
-      coalesce(sum(total_cents), 0)::text AS total_cents
-    FROM orders WHERE ${buildDeliveryCondition(range)}`);
+    SELECT order_count, total_cents,
+      (SELECT count(*) FROM order_lines WHERE order_id = ANY (order_ids)) AS line_count
+    FROM (
+      SELECT count(*) AS order_count, array_agg(id) AS order_ids,
+        coalesce(sum(total_cents), 0)::text AS total_cents
+      FROM orders WHERE ${buildDeliveryCondition(range)}
+    ) AS delivered`);
 }
 
 /**

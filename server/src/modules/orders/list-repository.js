@@ -43,6 +43,30 @@ function selectNewestNumbersPerBuyer(buyerIds, filter, rowCount) {
     ) AS buyer, LATERAL (${selectNewestNumbers(isOfBuyer, rowCount)}) AS buyer_order`;
 }
 
+/**
+ * When many buyers match, the newest orders alone fill the page, and PostgreSQL
+ * skips the search per buyer. Reading at most one order per matching buyer keeps
+ * that first attempt cheaper than the search that it may save.
+ */
+function selectArchiveMatches(buyerIds, filter, rowCount) {
+  const matchingIds = sql`SELECT id FROM matching_buyers`;
+  const buyerCount = sql`(SELECT count(*) FROM matching_buyers)`;
+  // IS TRUE makes the IN a hash lookup, which keeps the order and so can stop early.
+  return sql`
+    WITH matching_buyers AS (${buyerIds}), recent_matches AS (
+      SELECT order_number FROM (
+        SELECT order_number, buyer_id FROM orders WHERE ${filter}
+        ORDER BY order_number DESC LIMIT ${buyerCount}
+      ) AS recent_orders
+      WHERE (buyer_id IN (${matchingIds})) IS TRUE
+      ORDER BY order_number DESC LIMIT ${rowCount}
+    )
+    SELECT order_number FROM recent_matches UNION ALL
+    SELECT order_number
+    FROM (${selectNewestNumbersPerBuyer(matchingIds, filter, rowCount)}) AS buyer_matches
+    WHERE (SELECT count(*) FROM recent_matches) < ${rowCount}`;
+}
+
 /** Selects order numbers among which are the newest `rowCount` matches of `query`. */
 function selectCandidateNumbers(query, rowCount) {
   const filter = buildFilter(query);
@@ -59,7 +83,7 @@ function selectCandidateNumbers(query, rowCount) {
           sql`${filter} AND buyer_id IN (${buyerIds})`,
           rowCount,
         )
-      : selectNewestNumbersPerBuyer(buyerIds, filter, rowCount);
+      : selectArchiveMatches(buyerIds, filter, rowCount);
   const orderNumber = ORDER_NUMBER_PATTERN.exec(searchText)?.[1] ?? null;
   // Joining the two conditions with OR would scan every order.
   return sql`
