@@ -1,5 +1,5 @@
 import {expect, test} from '../support/fixtures';
-import {pressButton, waitForText} from '../support/orderSteps';
+import {pressButton, waitForText} from '../support/interactions';
 import {
   listStopNames,
   openPlanner,

@@ -1,11 +1,6 @@
 import {expect, test} from '../support/fixtures';
-import {
-  fillField,
-  openOrder,
-  pickProducts,
-  pressButton,
-  waitForText,
-} from '../support/orderSteps';
+import {fillField, pressButton, waitForText} from '../support/interactions';
+import {openOrder, pickProducts} from '../support/orderSteps';
 
 const QUANTITIES = {
   'Sparkling water': 10,

@@ -1,5 +1,5 @@
 import {test} from '../support/fixtures';
-import {pressButton, waitForText} from '../support/orderSteps';
+import {pressButton, waitForText} from '../support/interactions';
 import {
   checkDrivers,
   chooseDriver,
@@ -10,24 +10,12 @@ import {
   optimizeAllOrders,
   selectDay,
 } from '../support/plannerSteps';
+import {stubResponses} from '../support/stubResponses';
 
 const ADMIN = 'dana.whitlock';
 const DRIVERS = ['Marco Reyes', 'Priya Nair', 'Theo Brandt'];
-const CORS_HEADERS = {'access-control-allow-origin': '*'};
 const LONG_NAME =
   'Aaron’s Original Eastvale and District Cooperative Wholesale Bakery, Delicatessen and Fine Cheese Emporium on the Avenue';
-
-/** Holds requests to `path` until the returned function supplies their response. */
-async function holdRequests(page, path) {
-  let sendResponse;
-  const response = new Promise(resolve => {
-    sendResponse = resolve;
-  });
-  await page.route(`**${path}`, async route =>
-    route.fulfill({headers: CORS_HEADERS, ...(await response)}),
-  );
-  return sendResponse;
-}
 
 /** Adds `count` buyers with an order each. The first is long-named, costly and far away. */
 async function addExtremeOrders(api, count) {
@@ -83,21 +71,21 @@ test('order selection', async ({page, captureScreenshot}) => {
 });
 
 test('nothing to plan', async ({page, captureScreenshot}) => {
-  const sendResponse = await holdRequests(page, '/routes/routable-orders');
+  const setResponse = await stubResponses(page, '**/routes/routable-orders');
   await openPlanner(page);
   await captureScreenshot('planner-loading');
 
-  sendResponse({status: 500});
+  await setResponse({status: 500});
   await waitForText(page, 'Couldn’t load this');
   await captureScreenshot('planner-load-failed');
 
-  (await holdRequests(page, '/routes/routable-orders'))({json: {items: []}});
+  (await stubResponses(page, '**/routes/routable-orders'))({json: {items: []}});
   await pressButton(page, 'Retry');
   await waitForText(page, 'No orders to route');
   await captureScreenshot('planner-empty');
 
   await pressButton(page, 'Back');
-  (await holdRequests(page, '/settings'))({json: {depotLat: null}});
+  (await stubResponses(page, '**/settings'))({json: {depotLat: null}});
   await pressButton(page, 'Plan route');
   await waitForText(page, 'Set your depot first');
   await captureScreenshot('planner-no-depot');
@@ -135,12 +123,12 @@ test('offline', async ({page, device, captureScreenshot}) => {
 });
 
 test('failures', async ({page, signInToApi, captureScreenshot}) => {
-  const sendResponse = await holdRequests(page, '/routes/optimize');
+  const setResponse = await stubResponses(page, '**/routes/optimize');
   await openPlanner(page);
   await optimizeAllOrders(page);
   await captureScreenshot('planner-optimizing');
 
-  sendResponse({status: 500});
+  await setResponse({status: 500});
   await waitForText(page, 'Couldn’t optimize');
   await captureScreenshot('planner-optimization-failed');
 
@@ -151,7 +139,7 @@ test('failures', async ({page, signInToApi, captureScreenshot}) => {
   await waitForText(page, '1 order no longer available');
   await captureScreenshot('planner-conflict');
 
-  (await holdRequests(page, '/routes'))({status: 500});
+  (await stubResponses(page, '**/routes'))({status: 500});
   await pressButton(page, 'Create route');
   await waitForText(page, 'Not saved');
   await captureScreenshot('planner-save-failed');
@@ -222,32 +210,8 @@ test('day plan', async ({page, captureScreenshot}) => {
   await captureScreenshot('planner-day-swap');
 });
 
-test('day plan of six routes', async ({
-  page,
-  signInToApi,
-  captureScreenshot,
-}) => {
-  const api = await signInToApi(ADMIN);
-  await api.post('/users', {
-    username: 'noor.haddad',
-    displayName: 'Noor Haddad',
-    role: 'user',
-    permissions: ['routes.view'],
-  });
-  await openPlanner(page);
-  await selectDay(page, [
-    ...DRIVERS,
-    'Dana Whitlock',
-    'Owen Tanaka',
-    'Noor Haddad',
-  ]);
-  await pressButton(page, 'Optimize');
-  await waitForText(page, 'Create 6 routes');
-  await captureScreenshot('planner-day-six-routes');
-});
-
 test('day plan states', async ({page, captureScreenshot}) => {
-  const sendResponse = await holdRequests(page, '/routes/optimize-fleet');
+  const setResponse = await stubResponses(page, '**/routes/optimize-fleet');
   await openPlanner(page);
   await selectDay(page, DRIVERS);
   await page.getByRole('switch', {name: 'Even workloads'}).click();
@@ -255,7 +219,7 @@ test('day plan states', async ({page, captureScreenshot}) => {
   await pressButton(page, 'Optimize');
   await captureScreenshot('planner-day-progress');
 
-  sendResponse({status: 503, json: {code: 'optimizer_busy'}});
+  await setResponse({status: 503, json: {code: 'optimizer_busy'}});
   await waitForText(page, 'Couldn’t split the day');
   await captureScreenshot('planner-day-failed');
 

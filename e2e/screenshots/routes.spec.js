@@ -1,5 +1,11 @@
 import {addCalendarDays} from '../../src/utils/calendarDates';
 import {expect, test} from '../support/fixtures';
+import {
+  openTab,
+  pressButton,
+  pressDialogButton,
+  selectRadio,
+} from '../support/interactions';
 
 const ROUTE_LIST_URL = /\/routes\?/;
 const ROUTE_URL = /\/routes\/[\da-f-]{36}$/;
@@ -7,16 +13,9 @@ const LONG_NAME = 'The Very Long Fictional Delicatessen and Tea Room '
   .repeat(3)
   .slice(0, 120);
 
-function pressControl(page, name, role = 'button') {
-  return page
-    .getByRole(role, {name, exact: typeof name === 'string'})
-    .last()
-    .click();
-}
-
 async function openRoute(page, driverName) {
-  await pressControl(page, 'Routes', 'tab');
-  await pressControl(page, new RegExp(driverName));
+  await openTab(page, 'Routes');
+  await pressButton(page, new RegExp(driverName));
   await expect(page.getByText('Open in navigation')).toBeVisible();
 }
 
@@ -57,21 +56,21 @@ async function replaceWithLongRoute(api) {
 
 test('history', async ({page, signIn, captureScreenshot}) => {
   await signIn('owen.tanaka');
-  await pressControl(page, 'Routes', 'tab');
+  await openTab(page, 'Routes');
   await expect(page.getByText('3 routes · 21 stops')).toBeVisible();
   await captureScreenshot('routes-history');
-  await pressControl(page, 'Pick a date');
+  await pressButton(page, 'Pick a date');
   await captureScreenshot('routes-date-picker');
-  await pressControl(page, 'Close');
-  await pressControl(page, 'Next week');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Next week');
   await expect(page.getByText('No routes on this day')).toBeVisible();
   await captureScreenshot('routes-history-empty');
 
   await page.route(ROUTE_LIST_URL, () => {});
-  await pressControl(page, 'Next week');
+  await pressButton(page, 'Next week');
   await captureScreenshot('routes-history-loading');
   await page.route(ROUTE_LIST_URL, route => route.fulfill({status: 500}));
-  await pressControl(page, 'Next week');
+  await pressButton(page, 'Next week');
   await expect(page.getByText('Couldn’t load this')).toBeVisible();
   await captureScreenshot('routes-history-error');
 });
@@ -80,23 +79,23 @@ test('delivering', async ({page, signIn, captureScreenshot}) => {
   await signIn('marco.reyes');
   await openRoute(page, 'Marco Reyes');
   await captureScreenshot('routes-stops');
-  await pressControl(page, 'Open in navigation');
+  await pressButton(page, 'Open in navigation');
   await captureScreenshot('routes-navigation');
-  await pressControl(page, 'Close');
-  await pressControl(page, /Next stop.*km/);
+  await pressButton(page, 'Close');
+  await pressButton(page, /Next stop.*km/);
   await captureScreenshot('routes-stop-sheet');
-  await pressControl(page, 'Mark delivered');
+  await pressButton(page, 'Mark delivered');
   await expect(page.getByText('5 of 12 delivered').last()).toBeVisible();
   await captureScreenshot('routes-delivered-undo');
-  await pressControl(page, /Next stop.*km/);
-  await pressControl(page, 'Couldn’t deliver');
-  await pressControl(page, 'Other', 'radio');
+  await pressButton(page, /Next stop.*km/);
+  await pressButton(page, 'Couldn’t deliver');
+  await selectRadio(page, 'Other');
   await page.getByLabel('Note').fill('Power cut. Come back on Friday.');
   await captureScreenshot('routes-failure');
-  await pressControl(page, 'Save and go to next stop');
+  await pressButton(page, 'Save and go to next stop');
   await page.getByText('Done', {exact: true}).scrollIntoViewIfNeeded();
   await captureScreenshot('routes-stops-done');
-  await pressControl(page, /Power cut/);
+  await pressButton(page, /Power cut/);
   await captureScreenshot('routes-stop-sheet-failed');
 });
 
@@ -112,16 +111,16 @@ test('finishing', async ({page, signIn, signInToApi, captureScreenshot}) => {
   await signIn('marco.reyes');
   await openRoute(page, 'Marco Reyes');
   await captureScreenshot('routes-ready-to-finish');
-  await pressControl(page, 'Finish route');
+  await pressButton(page, 'Finish route');
   await captureScreenshot('routes-finish-dialog');
-  await pressControl(page, 'Finish route');
+  await pressDialogButton(page, 'Finish route');
   await expect(page.getByText('Route finished')).toBeVisible();
   await page.waitForTimeout(4500);
   await captureScreenshot('routes-completed');
-  await pressControl(page, /Dockside Deli/);
+  await pressButton(page, /Dockside Deli/);
   await captureScreenshot('routes-stop-sheet-delivered');
-  await pressControl(page, 'Close');
-  await pressControl(page, 'Loading', 'tab');
+  await pressButton(page, 'Close');
+  await openTab(page, 'Loading');
   await captureScreenshot('routes-loading-completed');
 });
 
@@ -129,21 +128,21 @@ test('loading', async ({page, signIn, captureScreenshot}) => {
   await signIn('theo.brandt');
   await openRoute(page, 'Theo Brandt');
   await captureScreenshot('routes-planned');
-  await pressControl(page, 'Loading', 'tab');
-  await pressControl(page, 'Mark stop loaded');
+  await openTab(page, 'Loading');
+  await pressButton(page, 'Mark stop loaded');
   await captureScreenshot('routes-loading-next');
   await page.getByRole('checkbox', {name: /×/}).first().click();
   await captureScreenshot('routes-loading');
-  await pressControl(page, /Whole vehicle/);
+  await pressButton(page, /Whole vehicle/);
   await captureScreenshot('routes-vehicle-totals');
-  await pressControl(page, 'Close');
+  await pressButton(page, 'Close');
   for (const loadedCount of [2, 3, 4]) {
-    await pressControl(page, 'Mark stop loaded');
+    await pressButton(page, 'Mark stop loaded');
     await expect(page.getByText(`${loadedCount} of 4 loaded`)).toBeVisible();
   }
   await captureScreenshot('routes-loaded');
-  await pressControl(page, 'Route options');
-  await pressControl(page, /Map app/);
+  await pressButton(page, 'Route options');
+  await pressButton(page, /Map app/);
   await captureScreenshot('routes-map-app');
 });
 
@@ -152,14 +151,14 @@ test('office', async ({page, signIn, signInToApi, captureScreenshot}) => {
   const {driverId} = await findTodayRoute(api, 'Theo Brandt');
   await api.patch(`/users/${driverId}`, {active: false});
   await signIn('owen.tanaka');
-  await pressControl(page, 'Routes', 'tab');
+  await openTab(page, 'Routes');
   await expect(page.getByText('Needs a driver')).toBeVisible();
   await captureScreenshot('routes-history-needs-driver');
   await openRoute(page, 'Theo Brandt');
   await captureScreenshot('routes-needs-driver');
-  await pressControl(page, 'Route options');
+  await pressButton(page, 'Route options');
   await captureScreenshot('routes-menu');
-  await pressControl(page, 'Cancel route');
+  await pressButton(page, 'Cancel route');
   await captureScreenshot('routes-cancel-dialog');
 });
 
@@ -172,20 +171,20 @@ test('changed and long', async ({
 }) => {
   await signIn('theo.brandt');
   await openRoute(page, 'Theo Brandt');
-  await pressControl(page, 'Start route');
+  await pressButton(page, 'Start route');
   await expect(page.getByText('Next stop')).toBeVisible();
   await replaceWithLongRoute(await signInToApi('dana.whitlock'));
   await device.updateSettings({isForeground: false});
   await device.updateSettings({isForeground: true});
   await expect(page.getByText('The office changed this route')).toBeVisible();
   await captureScreenshot('routes-changed');
-  await pressControl(page, 'Got it');
+  await pressButton(page, 'Got it');
   await captureScreenshot('routes-long');
-  await pressControl(page, /Next stop.*km/);
+  await pressButton(page, /Next stop.*km/);
   await captureScreenshot('routes-long-stop-sheet');
-  await pressControl(page, 'Close');
-  await pressControl(page, 'Loading', 'tab');
-  await pressControl(page, /Stop 1 ·/);
+  await pressButton(page, 'Close');
+  await openTab(page, 'Loading');
+  await pressButton(page, /Stop 1 ·/);
   await captureScreenshot('routes-long-loading');
 });
 
@@ -212,11 +211,11 @@ test('offline', async ({
   await expect(page.getByText(/^Last synced/)).toBeVisible();
   await openRoute(page, 'Marco Reyes');
   await captureScreenshot('routes-offline');
-  await pressControl(page, /Next stop.*km/);
+  await pressButton(page, /Next stop.*km/);
   await captureScreenshot('routes-offline-stop-sheet');
-  await pressControl(page, 'Close');
-  await pressControl(page, 'Back');
-  await pressControl(page, 'Next week');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Next week');
   await captureScreenshot('routes-history-offline');
 });
 
@@ -227,7 +226,7 @@ test('cancelled', async ({page, signIn, captureScreenshot}) => {
       ? route.fulfill({status: 404, json: {code: 'not_found'}})
       : route.fallback(),
   );
-  await pressControl(page, /Theo Brandt/);
+  await pressButton(page, /Theo Brandt/);
   await expect(page.getByText('This route was cancelled')).toBeVisible();
   await captureScreenshot('routes-cancelled');
 });

@@ -1,7 +1,5 @@
 import {fillField, fillSearch, pressButton, waitForText} from './interactions';
 
-export {fillField, fillSearch, pressButton, waitForText};
-
 /** Opens the newest listed order of `buyerName`. */
 export async function openOrder(page, buyerName) {
   await page.getByRole('button', {name: buyerName}).first().click();

@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {pressButton, waitForText} from './orderSteps';
+import {pressButton, waitForText} from './interactions';
 
 const DRAG_STEP_COUNT = 20;
 const STOP_ROW_NAME = /^Stop \d+, /;
