@@ -8,7 +8,7 @@ export function createBuyerResource(http) {
     countBuyers: () => http.get('/buyers/counts'),
     /** @returns {Promise<{items: Schemas['SimilarBuyer'][]}>} */
     listSimilarBuyers: query => http.get('/buyers/similar', query),
-    listChanges: cursor => http.get('/buyers/changes', {cursor}),
+    listChanges: query => http.get('/buyers/changes', query),
     /** @returns {Promise<Schemas['BuyerDetail']>} */
     getBuyer: buyerId => http.get(`/buyers/${buyerId}`),
     /** @returns {Promise<Schemas['BuyerDetail']>} */

@@ -6,7 +6,7 @@ export function createProductResource(http) {
     listProducts: query => http.get('/products', query),
     /** @returns {Promise<Schemas['ProductCounts']>} */
     countProducts: () => http.get('/products/counts'),
-    listChanges: cursor => http.get('/products/changes', {cursor}),
+    listChanges: query => http.get('/products/changes', query),
     /** @returns {Promise<Schemas['ProductDetail']>} */
     getProduct: productId => http.get(`/products/${productId}`),
     /** @returns {Promise<Schemas['ProductDetail']>} */

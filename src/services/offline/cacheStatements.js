@@ -28,14 +28,13 @@ export async function upsertRows(connection, tableName, rows) {
   );
 }
 
-/** Makes `rows` the only rows of `tableName` that meet `condition`. */
-export async function replaceRows(connection, tableName, condition, rows) {
-  await connection.runAsync(
+/** Deletes the rows of `tableName` that meet `condition` and are not among `records`. */
+export function deleteOtherRows(connection, tableName, condition, records) {
+  return connection.runAsync(
     `DELETE FROM ${tableName}
      WHERE (${condition.sql}) AND id NOT IN (SELECT value FROM json_each(?))`,
-    [...condition.params, JSON.stringify(rows.map(row => row.id))],
+    [...condition.params, JSON.stringify(records.map(record => record.id))],
   );
-  await upsertRows(connection, tableName, rows);
 }
 
 /** Joins the truthy `conditions` with 'AND' or 'OR'. With none, all rows match. */

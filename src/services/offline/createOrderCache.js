@@ -3,9 +3,9 @@ import {
   buildNamePrefixCondition,
   buildWordsCondition,
   createRecordAccess,
+  deleteOtherRows,
   joinConditions,
   queryPage,
-  replaceRows,
   upsertRows,
 } from './cacheStatements';
 
@@ -14,6 +14,8 @@ const GROUP_CONDITIONS = {
   routed: {sql: "status IN ('routed', 'delivered')"},
   archived: {sql: "status = 'archived'"},
 };
+
+const OPEN_CONDITION = {sql: "status <> 'archived'", params: []};
 
 const ORDER_NUMBER_PATTERN = /^#?\s*(\d{1,9})$/;
 
@@ -30,7 +32,7 @@ const SUMMARY_SQL = `
     SELECT status, buyer_id, status = 'unrouted' AS is_unrouted,
       summary ->> '$.totalCents' AS total_cents,
       summary ->> '$.buyer.hasLocation' AS has_location
-    FROM orders WHERE status <> 'archived'
+    FROM orders WHERE ${OPEN_CONDITION.sql}
   )`;
 
 /** `order` is a list row, or a full record when it has `lines`. */
@@ -55,6 +57,19 @@ function buildSearchCondition(searchText) {
       buildWordsCondition('search_name', searchText),
     orderNumber && {sql: 'order_number = ?', params: [Number(orderNumber)]},
   ]);
+}
+
+/** A pull follows every write and brings all open orders, of which few have changed. */
+async function selectChangedOrders(connection, orders) {
+  const rows = await connection.getAllAsync(
+    `SELECT id, record FROM orders WHERE ${OPEN_CONDITION.sql}`,
+    [],
+  );
+  const recordsById = new Map(rows.map(row => [row.id, row.record]));
+  return orders.filter(order => {
+    const record = recordsById.get(order.id);
+    return !record || record !== JSON.stringify(order);
+  });
 }
 
 export function createOrderCache(database) {
@@ -99,13 +114,10 @@ export function createOrderCache(database) {
       ),
 
     replaceOpenOrders: orders =>
-      database.runTransaction(connection =>
-        replaceRows(
-          connection,
-          'orders',
-          {sql: "status <> 'archived'", params: []},
-          orders.map(toRow),
-        ),
-      ),
+      database.runTransaction(async connection => {
+        await deleteOtherRows(connection, 'orders', OPEN_CONDITION, orders);
+        const changedOrders = await selectChangedOrders(connection, orders);
+        await upsertRows(connection, 'orders', changedOrders.map(toRow));
+      }),
   };
 }

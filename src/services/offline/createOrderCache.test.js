@@ -93,3 +93,32 @@ describe('a list row that is saved over a record', () => {
     expect(await cache.findOrder(record.id)).toBeNull();
   });
 });
+
+describe('replacing the open orders', () => {
+  const [first, second] = [1, 2].map(orderNumber =>
+    buildOrder(orderNumber, {lines: [{productName: 'Café "Sol"\n1 kg'}]}),
+  );
+
+  test('stores a change that leaves the version as it was', async () => {
+    const cache = await createFilledCache([first]);
+    const returnedOrder = {...first, deliveryAttempts: [{reason: 'closed'}]};
+
+    await cache.replaceOpenOrders([returnedOrder]);
+
+    expect(await cache.findOrder(first.id)).toEqual(returnedOrder);
+  });
+
+  test('writes only the orders that changed', async () => {
+    const cacheDatabase = createFakeCacheDatabase({sqlJs: await sqlJsLoading});
+    const cache = createCache(cacheDatabase).orders;
+    await cache.replaceOpenOrders([first, second]);
+    const connection = await cacheDatabase.openDatabase('cache.db');
+    const countWrittenRows = async () =>
+      (await connection.getFirstAsync('SELECT total_changes() AS count')).count;
+    const previousCount = await countWrittenRows();
+
+    await cache.replaceOpenOrders([first, {...second, status: 'routed'}]);
+
+    expect(await countWrittenRows()).toBe(previousCount + 1);
+  });
+});

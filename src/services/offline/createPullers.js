@@ -4,6 +4,9 @@ import {PERMISSIONS} from '../../constants/permissions';
 import {addCalendarDays} from '../../utils/calendarDates';
 import {coalesceCalls} from '../../utils/coalesceCalls';
 
+/** Storing a page delays taps and cache reads, so it is a quarter of the server's limit. */
+export const FEED_PAGE_SIZE = 500;
+
 const PAST_ROUTE_DAY_COUNT = 1;
 const FUTURE_ROUTE_DAY_COUNT = 7;
 
@@ -18,7 +21,7 @@ async function pullChangeFeed(resource, feedTable) {
   let isComplete = false;
   while (!isComplete) {
     const cursor = await feedTable.readCursor();
-    const page = await resource.listChanges(cursor);
+    const page = await resource.listChanges({cursor, limit: FEED_PAGE_SIZE});
     const isApplied = await feedTable.applyChanges(cursor, page);
     isComplete = isApplied && !page.hasMore;
   }

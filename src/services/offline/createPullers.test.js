@@ -14,6 +14,10 @@ function buildPage(name, nextCursor, hasMore) {
   return {items: [{id: name, name, lat: null}], nextCursor, hasMore};
 }
 
+function listRequestedCursors(listChanges) {
+  return listChanges.mock.calls.map(([query]) => query.cursor);
+}
+
 function createBuyerPuller(listChanges, permissions = ['buyers.view']) {
   const services = {api: {buyers: {listChanges}}, cache};
   return createPullers(services, () => ({user: {permissions}})).buyers;
@@ -29,7 +33,7 @@ test('an interrupted feed resumes after its last stored page', async () => {
 
   await createBuyerPuller(listChanges)();
 
-  expect(listChanges.mock.calls).toEqual([[undefined], ['1'], ['1']]);
+  expect(listRequestedCursors(listChanges)).toEqual([undefined, '1', '1']);
   expect(await cache.buyers.countBuyers()).toMatchObject({allCount: 2});
 });
 
@@ -45,7 +49,11 @@ test('a feed whose table is cleared during a request starts again', async () => 
 
   await createBuyerPuller(listChanges)();
 
-  expect(listChanges.mock.calls).toEqual([[undefined], ['1'], [undefined]]);
+  expect(listRequestedCursors(listChanges)).toEqual([
+    undefined,
+    '1',
+    undefined,
+  ]);
 });
 
 test('a feed that the user may not view is not requested', async () => {

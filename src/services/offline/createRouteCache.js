@@ -1,4 +1,8 @@
-import {createRecordAccess, replaceRows, upsertRows} from './cacheStatements';
+import {
+  createRecordAccess,
+  deleteOtherRows,
+  upsertRows,
+} from './cacheStatements';
 
 /** `route` is a list row, or a full record when it has `stops`. */
 function toRow(route) {
@@ -32,12 +36,13 @@ export function createRouteCache(database) {
 
     replaceRange: (range, routes) =>
       database.runTransaction(async connection => {
-        await replaceRows(
+        await deleteOtherRows(
           connection,
           'routes',
           buildRangeCondition(range),
-          routes.map(toRow),
+          routes,
         );
+        await upsertRows(connection, 'routes', routes.map(toRow));
         await connection.execAsync(
           'DELETE FROM loaded_lines WHERE route_id NOT IN (SELECT id FROM routes)',
         );
