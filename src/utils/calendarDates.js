@@ -1,5 +1,6 @@
 import {addDays} from 'date-fns/addDays';
 import {format} from 'date-fns/format';
+import memoize from 'lodash/memoize';
 
 // A calendar date is a 'yyyy-MM-dd' string. It never passes through UTC, which
 // would shift the day.
@@ -18,16 +19,22 @@ export function addCalendarDays(calendarDate, dayCount) {
   return toCalendarDate(addDays(parseCalendarDate(calendarDate), dayCount));
 }
 
+// Constructing a formatter costs far more than using one.
+const getZoneFormatter = memoize(
+  timeZone =>
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    }),
+);
+
 /** Returns the date at `epochMs` in `timeZone`, or in the phone's zone if it lacks that one. */
 export function getCalendarDateInZone(epochMs, timeZone) {
   try {
-    const [month, day, year] = new Date(epochMs)
-      .toLocaleDateString('en-US', {
-        timeZone,
-        year: 'numeric',
-        month: '2-digit',
-        day: '2-digit',
-      })
+    const [month, day, year] = getZoneFormatter(timeZone)
+      .format(epochMs)
       .match(/\d+/g);
     return `${year}-${month}-${day}`;
   } catch {

@@ -1,4 +1,4 @@
-import {formatCount} from './formatCount';
+import {formatCount, formatNumber} from './formatCount';
 
 // A step is its plain text, then the label that the phone's settings show.
 const APP_SETTINGS_STEPS = {
@@ -25,7 +25,7 @@ export const capture = {
   notNow: 'Not now',
 
   accuracy: {
-    value: meters => `±${meters.toLocaleString('en-US')} m`,
+    value: meters => `±${formatNumber(meters)} m`,
     label: 'accuracy',
     scaleStart: meters => `${meters} m`,
     required: meters => `${meters} m needed`,

@@ -1,4 +1,4 @@
-import {formatCount} from './formatCount';
+import {formatCount, formatNumber} from './formatCount';
 
 const formatOrderCount = count => formatCount(count, 'order');
 const formatItemCount = count => formatCount(count, 'item');
@@ -41,7 +41,7 @@ export const orders = {
 
   selection: {
     start: 'Select',
-    title: count => `${count.toLocaleString('en-US')} selected`,
+    title: count => `${formatNumber(count)} selected`,
     selectDelivered: 'Select delivered',
     noneDelivered: 'No delivered orders to select',
     orderCount: formatOrderCount,
@@ -73,7 +73,7 @@ export const orders = {
     lineSummary: (productCount, itemCount) =>
       `${formatProductCount(productCount)} · ${formatItemCount(itemCount)}`,
     lineDetails: (productCode, quantity, price) =>
-      `${productCode} · ${quantity.toLocaleString('en-US')} × ${price}`,
+      `${productCode} · ${formatNumber(quantity)} × ${price}`,
     priceChangeTitle: 'Prices changed before you saved',
     priceChange: (productName, shownPrice, savedPrice) =>
       `${productName} is ${savedPrice}, not ${shownPrice}.`,

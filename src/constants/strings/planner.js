@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy';
 
-import {formatCount} from './formatCount';
+import {formatCount, formatNumber} from './formatCount';
 
 const MAX_LISTED_NAME_COUNT = 3;
 
@@ -9,7 +9,7 @@ const formatOrders = count => formatCount(count, 'order');
 const formatItems = count => formatCount(count, 'item');
 const formatDrivers = count => formatCount(count, 'driver');
 const formatFraction = (count, total) =>
-  `${count.toLocaleString('en-US')} of ${formatStops(total)}`;
+  `${formatNumber(count)} of ${formatStops(total)}`;
 
 /** "A, B, C and 2 more" */
 function formatNames(names) {
@@ -138,7 +138,7 @@ export const planner = {
     errors: {optimizer_busy: 'The server is busy with other plans.'},
     splitAgain: 'Split the day again',
     planOneRoute: 'Plan one route at a time',
-    leftOut: count => `${count.toLocaleString('en-US')} left out:`,
+    leftOut: count => `${formatNumber(count)} left out:`,
     noLocationReason: names => `${formatNames(names)}, no location`,
     notSelectedReason: names => `${formatNames(names)}, not selected`,
     notNeeded: 'Not needed:',

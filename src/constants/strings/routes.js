@@ -1,4 +1,4 @@
-import {formatCount} from './formatCount';
+import {formatCount, formatNumber} from './formatCount';
 
 const ORDINAL_SUFFIXES = {1: 'st', 2: 'nd', 3: 'rd'};
 
@@ -21,7 +21,7 @@ export const routes = {
   orderCount: count => formatCount(count, 'order'),
   itemCount: count => formatCount(count, 'item'),
   orderNumbers: formatOrderNumbers,
-  quantity: quantity => `${quantity.toLocaleString('en-US')} ×`,
+  quantity: quantity => `${formatNumber(quantity)} ×`,
   deliveredProgress: (count, total) => `${count} of ${total} delivered`,
 
   history: {
@@ -119,7 +119,7 @@ export const routes = {
     stop: sequence => `Stop ${sequence}`,
     progress: (count, total) => `${count} of ${total} loaded`,
     itemProgress: (count, total) =>
-      `${count.toLocaleString('en-US')} of ${formatCount(total, 'item')}`,
+      `${formatNumber(count)} of ${formatCount(total, 'item')}`,
     productProgress: (count, total) => `${count} of ${total}`,
     title: 'Loading order',
     hint: 'Load in this order. The last stop goes in first.',

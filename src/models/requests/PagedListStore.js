@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+import keyBy from 'lodash/keyBy';
 import uniqBy from 'lodash/uniqBy';
 import {flow, getEnv} from 'mobx-state-tree';
 
@@ -12,6 +14,15 @@ function appendPage(list, page) {
     items: uniqBy([...list.items, ...page.items], 'id'),
     nextCursor: page.nextCursor,
   };
+}
+
+/** An unchanged item keeps its identity, so that its memoized row does not render. */
+function reuseEqualItems(list, shownItems) {
+  const shownItemsById = keyBy(shownItems, 'id');
+  const items = list.items.map(item =>
+    isEqual(item, shownItemsById[item.id]) ? shownItemsById[item.id] : item,
+  );
+  return {...list, items};
 }
 
 /**
@@ -66,7 +77,7 @@ export const PagedListStore = RemoteRecordStore.named('PagedListStore')
             await readPage(read, services, params, list.nextCursor),
           );
         }
-        return list;
+        return list && reuseEqualItems(list, self.items);
       },
 
       loadMore: flow(function* () {

@@ -140,7 +140,12 @@ export const OrderGroupsScreen = observer(function OrderGroupsScreen({
         header={header}
         skeletonVariant="cards"
         renderRow={order => (
-          <OrderListItem order={order} selection={selection} />
+          <OrderListItem
+            order={order}
+            isSelecting={selection.isActive}
+            isSelected={selection.hasOrder(order)}
+            onToggle={selection.toggleOrder}
+          />
         )}
         emptyView={
           <EmptyListView

@@ -33,17 +33,18 @@ function OrderChip({order}) {
   );
 }
 
-/** A button that opens `order`, or a checkbox while `selection` is active. */
+/** A button that opens `order`, or a checkbox while `isSelecting`. */
 export const OrderListItem = observer(function OrderListItem({
   order,
-  selection,
+  isSelecting,
+  isSelected,
+  onToggle,
 }) {
   const navigation = useNavigation();
   const {formatCents, formatDay} = useFormatters();
   const {width, fontScale} = useWindowDimensions();
-  const isSelected = selection.hasOrder(order);
-  const toggleOrder = () => selection.toggleOrder(order);
-  const controlProps = selection.isActive
+  const toggleOrder = () => onToggle(order);
+  const controlProps = isSelecting
     ? {role: 'checkbox', 'aria-checked': isSelected, onPress: toggleOrder}
     : {
         onPress: () =>
@@ -56,8 +57,8 @@ export const OrderListItem = observer(function OrderListItem({
       onLongPress={toggleOrder}
       style={styles.card}
       {...controlProps}>
-      {selection.isActive && <Checkbox isChecked={isSelected} />}
-      {!selection.isActive && width / fontScale >= MIN_WIDTH_FOR_TILE && (
+      {isSelecting && <Checkbox isChecked={isSelected} />}
+      {!isSelecting && width / fontScale >= MIN_WIDTH_FOR_TILE && (
         <IconTile name={order.buyer.name} colorKey={order.buyerId} />
       )}
       <View style={styles.lines}>

@@ -41,13 +41,18 @@ export function useOrderSelection(listedOrders) {
     }, [isActive]),
   );
 
+  // Its identity is stable because it is a prop of every memoized row.
+  const toggleOrder = useCallback(
+    order => setSelectedOrders(current => xorBy(current, [order], 'id')),
+    [],
+  );
+
   return {
     isActive,
     orders,
     hasOrder: ({id}) => orders.some(order => order.id === id),
     startSelection: () => setSelectedOrders([]),
-    toggleOrder: order =>
-      setSelectedOrders(current => xorBy(current, [order], 'id')),
+    toggleOrder,
     /** Does nothing once selection mode has ended. */
     addOrders: addedOrders =>
       setSelectedOrders(
