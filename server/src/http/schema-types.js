@@ -46,7 +46,8 @@ export function PatchBody(properties) {
 export const Uuid = Type.String({
   pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$',
 });
-export const CalendarDate = Type.String({format: 'date', pattern: '^2'});
+// PostgreSQL has no year 0.
+export const CalendarDate = Type.String({format: 'date', pattern: '^[1-9]'});
 export const DateTime = Type.String({format: 'date-time'});
 export const Latitude = Type.Number({minimum: -90, maximum: 90});
 export const Longitude = Type.Number({minimum: -180, maximum: 180});

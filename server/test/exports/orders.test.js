@@ -129,6 +129,14 @@ test('a range without deliveries gives the header alone', async () => {
   assert.equal(rows.length, 1);
 });
 
+test('a range may start before 2000 and end in 9999', async () => {
+  const {orderNumber} = await addDeliveredOrder('2024-06-15T20:00Z');
+
+  const rows = await exportCsvRows('1970-01-01', '9999-12-31');
+
+  assert.ok(rows.some(row => row['Order number'] === String(orderNumber)));
+});
+
 test('a reversed range is refused', async () => {
   const response = await admin.get('/orders/export', {
     startDate: '2025-02-01',
