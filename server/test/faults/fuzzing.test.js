@@ -25,9 +25,13 @@ async function sendRandomRequests(method, path, operation) {
   let client = await signInUser(adminFields);
   const examples = await readExamples(client, path);
   const results = [];
-  while (results.length < REQUEST_COUNT) {
+  for (let index = 0; index < REQUEST_COUNT; index++) {
     const example = pickItem(random, examples) ?? {};
     const {url, options} = generateRequest(random, path, operation, example);
+    // A repeated read adds no coverage, and each export starts a worker.
+    if (method === 'get' && results.some(result => result.url === url)) {
+      continue;
+    }
     const {status} = await client.sendRequest(method, url, options);
     results.push({status, url, body: options.body});
     // A request may sign out, demote or delete its own user.

@@ -1,6 +1,6 @@
 import {pickItem} from '../../dev/pick-item.js';
 import {generateValue} from './generate-value.js';
-import {UNUSUAL_TEXTS} from './hostile-values.js';
+import {UNUSUAL_TEXTS} from './unusual-values.js';
 
 const MAX_FILE_ROW_COUNT = 6;
 const UNUSUAL_CELL_PROBABILITY = 0.15;

@@ -3,13 +3,13 @@ import addFormats from 'ajv-formats';
 import {pickItem} from '../../dev/pick-item.js';
 import {
   FORMATTED_TEXTS,
-  HOSTILE_VALUES,
+  UNUSUAL_VALUES,
   UNUSUAL_TEXTS,
-} from './hostile-values.js';
+} from './unusual-values.js';
 
 const EXAMPLE_PROBABILITY = 0.85;
 const OPTIONAL_FIELD_PROBABILITY = 0.5;
-const HOSTILE_PROBABILITY = 0.06;
+const UNUSUAL_VALUE_PROBABILITY = 0.06;
 const MAX_GENERATED_ITEM_COUNT = 4;
 
 const ajv = addFormats(new Ajv());
@@ -61,12 +61,12 @@ function generateArray(random, {items}, example) {
 
 /**
  * Generates a value that usually satisfies the JSON `schema` and sometimes holds
- * a hostile one. It mostly follows `example`, a real record or a part of one, so
+ * an unusual one. It mostly follows `example`, a real record or a part of one, so
  * that requests get past validation and the lookup of ids.
  */
 export function generateValue(random, schema, example) {
-  if (random.nextFloat() < HOSTILE_PROBABILITY) {
-    return pickItem(random, HOSTILE_VALUES);
+  if (random.nextFloat() < UNUSUAL_VALUE_PROBABILITY) {
+    return pickItem(random, UNUSUAL_VALUES);
   }
   const [type] = [schema.type].flat();
   if (type === 'object') {

@@ -48,7 +48,7 @@ test('writes get 503 while database connections are cut, then resume without los
   for (let index = 0; index < OUTAGE_COUNT; index++) {
     proxy.cutConnections();
     await writers.waitForStatus(503);
-    proxy.restore();
+    proxy.restoreConnections();
     await writers.waitForStatus(201);
   }
 

@@ -29,7 +29,7 @@ test('a request is 503 while the database is silent, and succeeds once it answer
   proxy.hangConnections();
   assertError(await client.get('/me'), 503, 'service_unavailable');
 
-  proxy.restore();
+  proxy.restoreConnections();
   assert.equal((await client.get('/me')).status, 200);
 });
 
@@ -43,7 +43,7 @@ test('a connection that falls silent in a transaction is not used again', async 
     isDatabaseUnavailable,
   );
 
-  proxy.restore();
+  proxy.restoreConnections();
 
   assert.equal(await database.execute(sql`SELECT 1`), 1);
 });

@@ -23,19 +23,19 @@ export async function startDatabaseProxy(testContext, databaseUrl) {
     socket.setNoDelay().pipe(targetSocket.setNoDelay()).pipe(socket);
   }
 
-  /** Resets every connection, and each new one until `restore`. */
+  /** Resets every connection, and each new one until `restoreConnections`. */
   function cutConnections() {
     handleConnection = socket => socket.resetAndDestroy();
     sockets.forEach(socket => socket.destroy());
   }
 
-  /** Discards all traffic. The connections that exist stay silent after `restore`. */
+  /** Discards all traffic. The connections that exist stay silent after `restoreConnections`. */
   function hangConnections() {
     handleConnection = socket => socket.unpipe().resume();
     sockets.forEach(handleConnection);
   }
 
-  function restore() {
+  function restoreConnections() {
     handleConnection = forwardConnection;
   }
 
@@ -46,5 +46,10 @@ export async function startDatabaseProxy(testContext, databaseUrl) {
     proxy.close();
   });
   url.host = `127.0.0.1:${proxy.address().port}`;
-  return {databaseUrl: url.href, cutConnections, hangConnections, restore};
+  return {
+    databaseUrl: url.href,
+    cutConnections,
+    hangConnections,
+    restoreConnections,
+  };
 }

@@ -37,7 +37,7 @@ export function incrementFailureCounters(
     SET failure_count = sign_in_failures.failure_count + 1, last_failure_at = ${now}`);
 }
 
-/** Leaves the counters of other addresses, so that a sign-in does not help a guesser. */
+/** Leaves the counters of other addresses, so that a sign-in does not lift their delay. */
 export function deleteFailureCounters(executor, attempt) {
   return executor.execute(sql`
     DELETE FROM sign_in_failures WHERE ${buildAttemptCondition(attempt)}`);

@@ -43,7 +43,7 @@ export const FORMATTED_TEXTS = [
 ];
 
 /** Values of any type, which replace a well-formed one. */
-export const HOSTILE_VALUES = [
+export const UNUSUAL_VALUES = [
   undefined,
   null,
   true,
