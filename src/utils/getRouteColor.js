@@ -1,4 +1,4 @@
-export const ROUTE_COLOR_COUNT = 5;
+const ROUTE_COLOR_COUNT = 6;
 
 /** Returns the colour role of the route at `routeIndex`. The roles repeat. */
 export function getRouteColor(routeIndex) {

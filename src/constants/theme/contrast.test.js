@@ -17,7 +17,7 @@ const TEXT_PAIRS = [
     content,
     container,
   ]),
-  ...[1, 2, 3, 4, 5].map(number => ['onPrimary', `routeColor${number}`]),
+  ...[1, 2, 3, 4, 5, 6].map(number => ['onPrimary', `routeColor${number}`]),
   ...['primary', 'success', 'error'].map(fill => ['onPrimary', fill]),
   ['onSuccess', 'success'],
   ['onError', 'error'],

@@ -1,5 +1,6 @@
-import {getRouteColor, ROUTE_COLOR_COUNT} from '../../utils/getRouteColor';
+import {getRouteColor} from '../../utils/getRouteColor';
 
+const MAX_UNLABELLED_ROUTE_COUNT = 5;
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 /** 0 is "A", 25 is "Z" and 26 is "AA". */
@@ -8,12 +9,14 @@ function formatLetters(index) {
   return prefix + LETTERS[index % LETTERS.length];
 }
 
-/** Returns the colour role of a route, and a letter `label` once colours repeat. */
+/** Returns the colour role of a route, and a letter `label` when there are many routes. */
 export function getRouteAppearance(routeIndex, routeCount) {
   return {
     color: getRouteColor(routeIndex),
     label:
-      routeCount > ROUTE_COLOR_COUNT ? formatLetters(routeIndex) : undefined,
+      routeCount > MAX_UNLABELLED_ROUTE_COUNT
+        ? formatLetters(routeIndex)
+        : undefined,
   };
 }
 

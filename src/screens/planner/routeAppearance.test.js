@@ -5,8 +5,8 @@ import {getRouteAppearance} from './routeAppearance';
 const listAppearances = routeCount =>
   times(routeCount, index => getRouteAppearance(index, routeCount));
 
-test('five routes each have their own colour', () => {
-  expect(new Set(listAppearances(5).map(({color}) => color)).size).toBe(5);
+test('six routes each have their own colour', () => {
+  expect(new Set(listAppearances(6).map(({color}) => color)).size).toBe(6);
 });
 
 test.each([6, 30])('%i routes each have their own label', routeCount => {
