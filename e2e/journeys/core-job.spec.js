@@ -1,5 +1,5 @@
 import {expect, test} from '../support/fixtures';
-import {pressButton, waitForText} from '../support/interactions';
+import {getButton, pressButton, waitForText} from '../support/interactions';
 import {
   chooseDriver,
   liftStop,
@@ -116,7 +116,10 @@ test('a stop held at the bottom edge scrolls to the end of a long route', async 
   await openOptimizedRoute(page);
   const [firstName, ...otherNames] = await listStopNames(page);
 
-  await liftStop(page, firstName, 5 * STOP_ROW_HEIGHT);
+  await liftStop(page, firstName, STOP_ROW_HEIGHT);
+  // The footer marks the edge wherever the list was scrolled when the drag began.
+  const {x, y, width} = await getButton(page, 'Create route').boundingBox();
+  await page.mouse.move(x + width / 2, y, {steps: 10});
   await expect(page.getByText('Back to the depot')).toBeInViewport({ratio: 1});
   await page.mouse.up();
 
