@@ -16,6 +16,8 @@ const sharedConfig = {
 };
 
 module.exports = {
+  // A screen test spends much of its time waiting for its server.
+  maxWorkers: '100%',
   testTimeout: 90000,
   projects: [
     {
