@@ -16,7 +16,7 @@ export function startOrderWriters(testContext, client, order) {
   const statuses = [];
   let isStopping = false;
 
-  async function createOrder(idempotencyKey) {
+  async function postOrder(idempotencyKey) {
     while (!testContext.signal.aborted) {
       const {status, body} = await client
         .post('/orders', order, {'idempotency-key': idempotencyKey})
@@ -37,7 +37,7 @@ export function startOrderWriters(testContext, client, order) {
   const isRunning = () => !isStopping && !testContext.signal.aborted;
   const writers = Array.from({length: WRITER_COUNT}, async () => {
     while (isRunning()) {
-      await createOrder(randomUUID());
+      await postOrder(randomUUID());
     }
   });
 

@@ -40,7 +40,7 @@ const REQUESTS = {
   deliverOrder: ({order}) => admin.post(`/orders/${order.id}/deliver`),
   undoOrder: ({order}) => admin.post(`/orders/${order.id}/undo-delivery`),
   archiveOrders: ({orders}) => archiveOrders(admin, getIds(orders)),
-  deleteOrder: ({order}) => admin.delete(`/orders/${order.id}`),
+  deleteUnroutedOrder: ({order}) => admin.delete(`/orders/${order.id}`),
 };
 
 const stepArbitrary = fc.record({
@@ -77,7 +77,8 @@ async function readServerState(model) {
 
 function getApplicableOperation(model, {operationName}) {
   const needsMoreOrders =
-    operationName === 'deleteOrder' && model.orders.length <= MIN_ORDER_COUNT;
+    operationName === 'deleteUnroutedOrder' &&
+    model.orders.length <= MIN_ORDER_COUNT;
   return model.routes.length === 0 || needsMoreOrders
     ? 'createRoute'
     : operationName;

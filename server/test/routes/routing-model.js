@@ -144,7 +144,7 @@ export class RoutingModel {
     return true;
   }
 
-  deleteOrder({order}) {
+  deleteUnroutedOrder({order}) {
     if (order.route) {
       return false;
     }

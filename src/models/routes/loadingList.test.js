@@ -1,14 +1,14 @@
 import {buildLoadingList} from './loadingList';
 
-const createOrder = (id, quantity, unit = 'bag') => ({
+const buildOrder = (id, quantity, unit = 'bag') => ({
   id,
   lines: [{productId: 'rice', productCode: 'R-1', unit, quantity}],
 });
 
-const createRoute = orders => ({stops: [{loadingPosition: 1, orders}]});
+const buildRoute = orders => ({stops: [{loadingPosition: 1, orders}]});
 
 test('a late order leaves a loaded product partly loaded', () => {
-  const route = createRoute([createOrder('first', 2), createOrder('late', 3)]);
+  const route = buildRoute([buildOrder('first', 2), buildOrder('late', 3)]);
 
   const {entries} = buildLoadingList(route, new Set(['first:rice']));
 
@@ -18,7 +18,7 @@ test('a late order leaves a loaded product partly loaded', () => {
 });
 
 test('the key of a removed order counts for nothing', () => {
-  const route = createRoute([createOrder('kept', 2)]);
+  const route = buildRoute([buildOrder('kept', 2)]);
 
   const {vehicle} = buildLoadingList(route, new Set(['removed:rice']));
 
@@ -26,10 +26,7 @@ test('the key of a removed order counts for nothing', () => {
 });
 
 test('quantities of one product in different units stay apart', () => {
-  const route = createRoute([
-    createOrder('a', 2),
-    createOrder('b', 3, 'pallet'),
-  ]);
+  const route = buildRoute([buildOrder('a', 2), buildOrder('b', 3, 'pallet')]);
 
   const {vehicle} = buildLoadingList(route, new Set());
 
