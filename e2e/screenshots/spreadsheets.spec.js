@@ -134,7 +134,7 @@ test('product import problems', async ({
 test('exports', async ({page, signIn, server, device, captureScreenshot}) => {
   await signIn('dana.whitlock');
   await pressButton(page, 'Export delivered orders');
-  await waitForText(page, /order lines$/);
+  await waitForText(page, /^[\d,]+ items$/);
   await captureScreenshot('spreadsheets-export-orders');
 
   const json = {code: 'xlsx_too_large', details: {rowCount: 184220}};

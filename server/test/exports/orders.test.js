@@ -120,7 +120,7 @@ test('the summary counts what the export holds', async () => {
     }),
   );
 
-  assert.deepEqual(summary, {orderCount: 2, lineCount: 2, totalCents: '500'});
+  assert.deepEqual(summary, {orderCount: 2, itemCount: 2, totalCents: '500'});
 });
 
 test('a range without deliveries gives the header alone', async () => {

@@ -134,7 +134,7 @@ export const spreadsheets = {
       csv: {title: 'CSV', support: 'Plain text, for other software'},
     },
     orderCount: count => formatCount(count, 'order'),
-    lineCount: count => formatCount(count, 'order line'),
+    itemCount: count => formatCount(count, 'item'),
     counting: 'Counting the orders…',
     uncounted: 'Couldn’t count the orders',
     noOrders: 'No deliveries on these dates',

@@ -45,15 +45,18 @@ export function findOrderNumberBounds(executor, range) {
 }
 
 export function summarizeDeliveries(executor, range) {
-  // One index scan over all the ids is faster than a subquery per order.
   return executor.queryRow(sql`
-    SELECT order_count, total_cents,
-      (SELECT count(*) FROM order_lines WHERE order_id = ANY (order_ids)) AS line_count
-    FROM (
-      SELECT count(*) AS order_count, array_agg(id) AS order_ids,
-        coalesce(sum(total_cents), 0)::text AS total_cents
-      FROM orders WHERE ${buildDeliveryCondition(range)}
-    ) AS delivered`);
+    SELECT count(*) AS order_count, coalesce(sum(item_count), 0) AS item_count,
+      coalesce(sum(total_cents), 0)::text AS total_cents
+    FROM orders WHERE ${buildDeliveryCondition(range)}`);
+}
+
+export async function countDeliveredLines(executor, range) {
+  // One index scan over all the ids is faster than a subquery per order.
+  const {lineCount} = await executor.queryRow(sql`
+    SELECT count(*) AS line_count FROM order_lines
+    WHERE order_id = ANY (ARRAY(SELECT id FROM orders WHERE ${buildDeliveryCondition(range)}))`);
+  return lineCount;
 }
 
 /**

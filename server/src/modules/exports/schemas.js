@@ -35,7 +35,7 @@ export const FileResponse = {
 export const OrderExportSummary = Type.Object(
   {
     orderCount: Type.Integer(),
-    lineCount: Type.Integer(),
+    itemCount: Type.Integer(),
     totalCents: Type.String({description: 'Digits; the sum can exceed 2^53.'}),
   },
   {$id: 'OrderExportSummary'},

@@ -2,6 +2,7 @@ import {createValidationError} from '../../errors.js';
 import {findSettings} from '../settings/repository.js';
 import {EXPORT_COLUMNS} from './columns.js';
 import {
+  countDeliveredLines,
   countRecords,
   findOrderNumberBounds,
   listDeliveredLines,
@@ -51,8 +52,7 @@ export async function createOrderSource({database}, query) {
   return {
     name: `delivered-orders-${range.startDate}-to-${range.endDate}`,
     columns: EXPORT_COLUMNS.orders,
-    countRows: async () =>
-      (await summarizeDeliveries(database, range)).lineCount,
+    countRows: () => countDeliveredLines(database, range),
     listPage: lastLine =>
       listDeliveredLines(database, range, {
         firstNumber: lastLine ? lastLine.orderNumber + 1 : firstNumber,

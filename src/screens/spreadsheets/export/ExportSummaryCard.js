@@ -18,7 +18,7 @@ function getRowProps(summary, isLoading, formatCents) {
   }
   return {
     title: text.orderCount(summary.orderCount),
-    support: text.lineCount(summary.lineCount),
+    support: text.itemCount(summary.itemCount),
     trailing: (
       <ThemedText variant="titleNumeric" color="primary">
         {formatCents(summary.totalCents)}
