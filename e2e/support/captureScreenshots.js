@@ -1,5 +1,7 @@
 import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
+import {expect} from '@playwright/test';
+import {listUnlabeledControls} from './listUnlabeledControls';
 import {REPOSITORY_DIRECTORY} from './repositoryDirectory';
 
 const SMALL_VIEWPORT = {width: 360, height: 640};
@@ -21,7 +23,10 @@ async function captureStableFrame(page) {
   return previousFrame;
 }
 
-/** Writes the current state to screenshots/{light,dark,small}/`name`.png. */
+/**
+ * Writes the current state to screenshots/{light,dark,small}/`name`.png, and
+ * fails the test if a control in it lacks a role or a name.
+ */
 export async function captureScreenshots({page, device, name}) {
   async function saveVariant(variant) {
     const directory = path.join(REPOSITORY_DIRECTORY, 'screenshots', variant);
@@ -36,6 +41,7 @@ export async function captureScreenshots({page, device, name}) {
   // A phone has no hover state.
   await page.mouse.move(0, 0);
   await saveVariant('light');
+  expect.soft(await listUnlabeledControls(page), name).toEqual([]);
   await device.updateSettings({colorScheme: 'dark'});
   await saveVariant('dark');
   await device.updateSettings({colorScheme: 'light'});
