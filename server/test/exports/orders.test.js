@@ -110,7 +110,8 @@ test("a month's amounts sum to the totals of its delivered and archived orders",
 });
 
 test('the summary counts what the export holds', async () => {
-  await addDeliveredOrder('2025-08-02T20:00Z');
+  const lines = [{productId: (await addProduct(admin)).id, quantity: 4}];
+  await addDeliveredOrder('2025-08-02T20:00Z', {lines});
   await addDeliveredOrder('2025-08-03T20:00Z');
 
   const summary = await expectSuccess(
@@ -120,7 +121,7 @@ test('the summary counts what the export holds', async () => {
     }),
   );
 
-  assert.deepEqual(summary, {orderCount: 2, itemCount: 2, totalCents: '500'});
+  assert.deepEqual(summary, {orderCount: 2, itemCount: 5, totalCents: '1250'});
 });
 
 test('a range without deliveries gives the header alone', async () => {
