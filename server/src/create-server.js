@@ -1,6 +1,6 @@
 import Fastify from 'fastify';
 import {compileValidator} from './http/validation.js';
-import {getLoggerOptions} from './logger-options.js';
+import {getLoggingOptions} from './logging.js';
 import {authEndpoints} from './modules/auth/endpoints.js';
 import {buyerEndpoints} from './modules/buyers/endpoints.js';
 import {exportEndpoints} from './modules/exports/endpoints.js';
@@ -62,7 +62,7 @@ export function createServer({
   const server = Fastify({
     https: tlsOptions,
     trustProxy: config.TRUST_PROXY,
-    logger: getLoggerOptions(config.LOG_LEVEL, logStream),
+    ...getLoggingOptions(config.LOG_LEVEL, logStream),
     frameworkErrors: sendError,
     requestTimeout: REQUEST_TIMEOUT_MS,
     exposeHeadRoutes: false,

@@ -7,6 +7,7 @@ import {createMailer} from './create-mailer.js';
 import {createServer} from './create-server.js';
 import {checkDatabase} from './database/check-database.js';
 import {createDatabase} from './database/create-database.js';
+import {createLogStream} from './logging.js';
 import {readTlsOptions} from './read-tls-options.js';
 
 // A database that stops answering must give 503 within the app's request timeout.
@@ -29,6 +30,7 @@ async function startServer() {
     mailer,
     clock: systemClock,
     tlsOptions,
+    logStream: createLogStream(),
   });
   await server.listen({host: config.HOST, port: config.PORT});
 

@@ -1,4 +1,5 @@
 import pg from 'pg';
+import parseTimestamp from 'postgres-date';
 import {isDatabaseUnavailable, isDeadlock} from './database-errors.js';
 
 const CONNECTION_TIMEOUT_MS = 5000;
@@ -21,9 +22,19 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 types.setTypeParser(pg.types.builtins.DATE, text => text);
+// The release of this parser that pg bundles takes several times as long.
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseTimestamp);
+
+const keysByColumnName = new Map();
 
 function toCamelCase(columnName) {
-  return columnName.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase());
+  if (!keysByColumnName.has(columnName)) {
+    keysByColumnName.set(
+      columnName,
+      columnName.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase()),
+    );
+  }
+  return keysByColumnName.get(columnName);
 }
 
 function toRecord(keys, row) {
@@ -39,8 +50,9 @@ function toRecord(keys, row) {
  * rows are returned with camelCase keys.
  */
 function createExecutor(client, timeoutMs) {
-  function runQuery({text, values}) {
+  function runQuery({name, text, values}) {
     return client.query({
+      name,
       text,
       values,
       rowMode: 'array',

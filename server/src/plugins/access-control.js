@@ -1,6 +1,6 @@
 import fastifyPlugin from 'fastify-plugin';
 import {ApiError} from '../errors.js';
-import {authenticateSession} from '../modules/auth/authenticate-session.js';
+import {createSessionAuthenticator} from '../modules/auth/authenticate-session.js';
 import {hasPermission, PERMISSION_KEYS} from '../permissions.js';
 
 const ACCESS_LEVELS = ['public', 'signedIn', 'admin'];
@@ -39,6 +39,7 @@ function authorizeUser(user, {url, config: {access}}) {
  * 'admin' or the permission keys that are all required. Sets `request.user`.
  */
 export const accessControlPlugin = fastifyPlugin(async server => {
+  const authenticateSession = createSessionAuthenticator(server.database);
   server.decorateRequest('user', null);
   server.addHook('onRoute', checkAccessDeclaration);
   server.addHook('onRequest', async request => {
@@ -46,7 +47,7 @@ export const accessControlPlugin = fastifyPlugin(async server => {
       return;
     }
     const sessionId = server.accessTokens.readSessionId(request);
-    request.user = await authenticateSession(server.database, sessionId);
+    request.user = await authenticateSession(sessionId);
     authorizeUser(request.user, request.routeOptions);
   });
 });

@@ -1,8 +1,20 @@
 import fastifyCompress from '@fastify/compress';
-import fastifyHelmet from '@fastify/helmet';
 import fastifyRateLimit from '@fastify/rate-limit';
 import fastifyPlugin from 'fastify-plugin';
 import {ApiError} from '../errors.js';
+
+// The API serves no web pages, so no response may be rendered or framed.
+const RESPONSE_HEADERS = {
+  // Android caches responses by URL, not by user.
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
+
+// Up to this size, which covers a page of any list, compressing takes less time
+// than setting up a stream.
+const SYNC_COMPRESSION_LIMIT_BYTES = 65_536;
 
 function createRateLimitError(request, {max, ttl}) {
   return new ApiError(
@@ -15,20 +27,20 @@ function createRateLimitError(request, {max, ttl}) {
 
 /** Security headers, compression, caching and the request rate limit. */
 export const httpPolicyPlugin = fastifyPlugin(async server => {
-  await server.register(fastifyHelmet);
+  server.addHook('onRequest', async (request, reply) => {
+    reply.headers(RESPONSE_HEADERS);
+  });
   await server.register(fastifyCompress, {
     encodings: ['gzip'],
     globalDecompression: false,
+    syncThreshold: SYNC_COMPRESSION_LIMIT_BYTES,
+    // Half the time of the default level, for 5% more bytes.
+    zlibOptions: {level: 3},
   });
   await server.register(fastifyRateLimit, {
     max: server.config.RATE_LIMIT_PER_MINUTE,
     timeWindow: '1 minute',
     keyGenerator: request => request.user?.sessionId ?? request.ip,
     errorResponseBuilder: createRateLimitError,
-  });
-
-  // Android caches responses by URL, not by user.
-  server.addHook('onRequest', async (request, reply) => {
-    reply.header('cache-control', 'no-store');
   });
 });

@@ -17,6 +17,7 @@ for (const [description, sendRequest] of Object.entries({
     const {headers} = await sendRequest();
 
     assert.equal(headers['x-content-type-options'], 'nosniff');
+    assert.match(headers['content-security-policy'], /^default-src 'none'/);
     assert.match(headers['strict-transport-security'], /^max-age=31536000/);
   });
 }

@@ -9,7 +9,7 @@ const {admin} = await startTestServer(log.serverOptions);
 test('a request is logged by its URL pattern', async () => {
   await admin.get(`/users/${admin.user.id}`);
 
-  assert.deepEqual(log.findLastEntry('incoming request').req, {
+  assert.deepEqual(log.findLastEntry('request completed').req, {
     method: 'GET',
     url: '/users/:id',
   });

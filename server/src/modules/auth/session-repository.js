@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import {prepareStatement} from '../../database/prepare-statement.js';
 import {insertRow} from '../../database/rows.js';
 import {USER_COLUMNS} from '../users/repository.js';
 
@@ -16,12 +17,14 @@ export function insertSession(executor, {userId, createdAt}) {
   });
 }
 
-export function findSessionUser(executor, sessionId) {
-  return executor.queryRow(sql`
+export function findSessionUsers(executor, sessionIds) {
+  return executor.queryRows(
+    prepareStatement(sql`
     SELECT ${USER_COLUMNS},
       sessions.id AS session_id, revoked_at IS NOT NULL AS is_session_revoked
     FROM sessions JOIN users ON users.id = sessions.user_id
-    WHERE sessions.id = ${sessionId}`);
+    WHERE sessions.id = ANY (${sessionIds})`),
+  );
 }
 
 /** Locks the session of a refresh token, so that its refreshes run one at a time. */
