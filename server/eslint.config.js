@@ -21,7 +21,7 @@ export default [
             },
             {
               target: './src/modules/**/*repository.js',
-              from: './src/modules/**/!(*repository).js',
+              from: './src/modules/**/!(*repository|schemas).js',
             },
           ],
         },

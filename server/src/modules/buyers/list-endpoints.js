@@ -1,4 +1,5 @@
 import {Type} from 'typebox';
+import {compileJsonRowSerializer} from '../../http/json-rows.js';
 import {ItemList, ListQuery, Page} from '../../http/pagination.js';
 import {ChangeFeedPage, ChangeFeedQuery} from '../change-feeds/schemas.js';
 import {countBuyers, listBuyerChanges} from './repository.js';
@@ -29,6 +30,7 @@ export async function buyerListEndpoints(server) {
       querystring: BuyerListQuery,
       response: {200: Page(Type.Ref(Buyer.$id))},
     },
+    serializerCompiler: compileJsonRowSerializer,
     handler: request => searchBuyers(server.database, request.query),
   });
 
@@ -63,6 +65,7 @@ export async function buyerListEndpoints(server) {
       querystring: ChangeFeedQuery,
       response: {200: ChangeFeedPage(Type.Ref(Buyer.$id))},
     },
+    serializerCompiler: compileJsonRowSerializer,
     handler: request => listBuyerChanges(server.database, request.query),
   });
 
@@ -74,6 +77,7 @@ export async function buyerListEndpoints(server) {
       querystring: ListQuery(),
       response: {200: Page(Type.Ref(BuyerOption.$id))},
     },
+    serializerCompiler: compileJsonRowSerializer,
     handler: request => searchBuyerOptions(server.database, request.query),
   });
 }

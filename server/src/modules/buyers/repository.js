@@ -1,15 +1,19 @@
 import sql from 'sql-template-tag';
 import {createConflictMapper} from '../../database/database-errors.js';
+import {buildRecordJson} from '../../database/record-json.js';
 import {insertRow, updateRow} from '../../database/rows.js';
 import {listChanges, lockFeedRow} from '../change-feeds/repository.js';
+import {Buyer} from './schemas.js';
+
+const BUYER_COLUMNS = sql`
+  id, name, address, city, buyer_code, contact_name, phone, notes, lat, lng,
+  location_accuracy_m, location_captured_at, location_captured_by, updated_at,
+  (SELECT display_name FROM users WHERE users.id = location_captured_by)
+    AS location_captured_by_name`;
 
 export const BUYER_TABLE = {
   tableName: 'buyers',
-  columns: sql`
-    id, name, address, city, buyer_code, contact_name, phone, notes, lat, lng,
-    location_accuracy_m, location_captured_at, location_captured_by, updated_at,
-    (SELECT display_name FROM users WHERE users.id = location_captured_by)
-      AS location_captured_by_name`,
+  recordJson: buildRecordJson(Buyer, BUYER_COLUMNS),
 };
 
 const mapCodeConflict = createConflictMapper(
@@ -20,7 +24,7 @@ const mapCodeConflict = createConflictMapper(
 
 export function findBuyer(executor, id) {
   return executor.queryRow(sql`
-    SELECT ${BUYER_TABLE.columns},
+    SELECT ${BUYER_COLUMNS},
       EXISTS (SELECT FROM orders WHERE buyer_id = ${id} AND status <> 'archived') AS has_open_orders
     FROM buyers WHERE id = ${id} AND deleted_at IS NULL`);
 }

@@ -1,8 +1,11 @@
 import sql from 'sql-template-tag';
+import {buildRecordJson} from '../../database/record-json.js';
 import {searchRecords} from '../search/repository.js';
 import {BUYER_TABLE} from './repository.js';
+import {BuyerOption} from './schemas.js';
 
 const SUMMARY_COLUMNS = sql`id, name, address, city, buyer_code`;
+const OPTION_JSON = buildRecordJson(BuyerOption, SUMMARY_COLUMNS);
 const MIN_NAME_SIMILARITY = 0.5;
 const MAX_SIMILAR_BUYER_COUNT = 3;
 
@@ -22,7 +25,7 @@ export function searchBuyers(database, {needsLocation, ...query}) {
 export function searchBuyerOptions(database, query) {
   const source = {
     ...BUYER_TABLE,
-    columns: SUMMARY_COLUMNS,
+    recordJson: OPTION_JSON,
     textColumn: sql`option_search_text`,
     hasPrefixSearch: true,
     codeColumn: sql`buyer_code`,

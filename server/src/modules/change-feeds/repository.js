@@ -20,7 +20,9 @@ export async function lockFeedRow(transaction, tableName, id) {
 }
 
 function toChange(row) {
-  return row.isDeleted ? {id: row.id, isDeleted: true} : row;
+  return row.deletedId
+    ? {json: JSON.stringify({id: row.deletedId, isDeleted: true})}
+    : row;
 }
 
 /**
@@ -29,11 +31,11 @@ function toChange(row) {
  */
 export async function listChanges(
   executor,
-  {tableName, columns},
+  {tableName, recordJson},
   {cursor, limit},
 ) {
   const rows = await executor.queryRows(sql`
-    SELECT ${columns}, revision, deleted_at IS NOT NULL AS is_deleted
+    SELECT ${recordJson}, revision, CASE WHEN deleted_at IS NOT NULL THEN id END AS deleted_id
     FROM ${quoteIdentifier(tableName)}
     WHERE revision > ${cursor}
     ORDER BY revision

@@ -1,4 +1,5 @@
 import {Type} from 'typebox';
+import {compileJsonRowSerializer} from '../../http/json-rows.js';
 import {Page} from '../../http/pagination.js';
 import {listOrders} from './list-repository.js';
 import {summarizeOpenOrders} from './repository.js';
@@ -17,6 +18,7 @@ export async function orderListEndpoints(server) {
       querystring: OrderListQuery,
       response: {200: Page(Type.Ref(OrderListItem.$id))},
     },
+    serializerCompiler: compileJsonRowSerializer,
     handler: request => listOrders(server.database, request.query),
   });
 

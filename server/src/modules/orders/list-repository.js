@@ -1,7 +1,11 @@
 import sql from 'sql-template-tag';
+import {buildRecordJson} from '../../database/record-json.js';
 import {buildPage, decodeCursor} from '../../http/pagination.js';
 import {buildExactCondition} from '../search/condition-repository.js';
 import {LIST_ITEM_COLUMNS} from './repository.js';
+import {OrderListItem} from './schemas.js';
+
+const LIST_ITEM_JSON = buildRecordJson(OrderListItem, LIST_ITEM_COLUMNS);
 
 const OPEN_GROUP_CONDITIONS = {
   unrouted: sql`status = 'unrouted'`,
@@ -95,7 +99,7 @@ function selectCandidateNumbers(query, rowCount) {
 export async function listOrders(executor, query) {
   const rowCount = query.limit + 1;
   const rows = await executor.queryRows(sql`
-    SELECT ${LIST_ITEM_COLUMNS} FROM orders
+    SELECT ${LIST_ITEM_JSON}, order_number FROM orders
     WHERE order_number = ANY (ARRAY(
       SELECT order_number FROM (${selectCandidateNumbers(query, rowCount)}) AS candidates
       ORDER BY order_number DESC LIMIT ${rowCount}

@@ -1,4 +1,6 @@
 import sql from 'sql-template-tag';
+import {prepareStatement} from '../../database/prepare-statement.js';
+import {buildIsoTimestamp} from '../../database/record-json.js';
 
 function buildUserName(idColumn) {
   return sql`(SELECT display_name FROM users WHERE users.id = ${idColumn})`;
@@ -30,7 +32,7 @@ const DELIVERY_ATTEMPTS = sql`(
     'routeId', routes.id, 'routeDate', routes.date,
     'failureReason', attempts.failure_reason, 'failureNote', attempts.failure_note,
     'attemptedByName', ${buildUserName(sql`attempts.attempted_by`)},
-    'attemptedAt', to_char(attempted_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+    'attemptedAt', ${buildIsoTimestamp(sql`attempted_at`)}
   ) ORDER BY attempted_at), '[]')
   FROM delivery_attempts AS attempts
   JOIN route_stops ON route_stops.id = attempts.stop_id
@@ -51,12 +53,13 @@ export const ORDER_COLUMNS = sql`
 
 export function findOrder(executor, id) {
   return executor.queryRow(
-    sql`SELECT ${ORDER_COLUMNS} FROM orders WHERE id = ${id}`,
+    prepareStatement(sql`SELECT ${ORDER_COLUMNS} FROM orders WHERE id = ${id}`),
   );
 }
 
 export function summarizeOpenOrders(executor) {
-  return executor.queryRow(sql`
+  return executor.queryRow(
+    prepareStatement(sql`
     SELECT
       count(*) FILTER (WHERE status = 'unrouted') AS unrouted_count,
       coalesce(sum(total_cents) FILTER (WHERE status = 'unrouted'), 0)::text AS unrouted_total_cents,
@@ -72,5 +75,6 @@ export function summarizeOpenOrders(executor) {
       LEFT JOIN buyers AS unlocated_buyers
         ON unlocated_buyers.id = buyer_id AND deleted_at IS NULL AND lat IS NULL
       WHERE status <> 'archived'
-    ) AS open_orders`);
+    ) AS open_orders`),
+  );
 }

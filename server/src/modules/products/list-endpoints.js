@@ -1,4 +1,5 @@
 import {Type} from 'typebox';
+import {compileJsonRowSerializer} from '../../http/json-rows.js';
 import {Page} from '../../http/pagination.js';
 import {ChangeFeedPage, ChangeFeedQuery} from '../change-feeds/schemas.js';
 import {listProductOptions} from './list-product-options.js';
@@ -26,6 +27,7 @@ export async function productListEndpoints(server) {
       querystring: ProductListQuery,
       response: {200: Page(Type.Ref(Product.$id))},
     },
+    serializerCompiler: compileJsonRowSerializer,
     handler: request => searchProducts(server.database, request.query),
   });
 
@@ -47,6 +49,7 @@ export async function productListEndpoints(server) {
       querystring: ChangeFeedQuery,
       response: {200: ChangeFeedPage(Type.Ref(Product.$id))},
     },
+    serializerCompiler: compileJsonRowSerializer,
     handler: request => listProductChanges(server.database, request.query),
   });
 
@@ -58,6 +61,7 @@ export async function productListEndpoints(server) {
       querystring: ProductOptionsQuery,
       response: {200: ProductOptionsPage},
     },
+    serializerCompiler: compileJsonRowSerializer,
     handler: request => listProductOptions(server, request.query),
   });
 }

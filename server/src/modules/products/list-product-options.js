@@ -1,7 +1,7 @@
 import {
   listActiveProductsByIds,
   listRecentProducts,
-  searchProducts,
+  searchProductOptions,
 } from './search-repository.js';
 
 export async function listProductOptions({database}, {ids, ...query}) {
@@ -9,7 +9,7 @@ export async function listProductOptions({database}, {ids, ...query}) {
     const items = await listActiveProductsByIds(database, ids.split(','));
     return {items, nextCursor: null, recentItems: []};
   }
-  const page = await searchProducts(database, {...query, active: true});
+  const page = await searchProductOptions(database, query);
   const recentItems =
     query.buyerId && !query.cursor
       ? await listRecentProducts(database, query)

@@ -1,11 +1,15 @@
 import sql from 'sql-template-tag';
 import {createConflictMapper} from '../../database/database-errors.js';
+import {buildRecordJson} from '../../database/record-json.js';
 import {insertRow, updateRow} from '../../database/rows.js';
 import {listChanges, lockFeedRow} from '../change-feeds/repository.js';
+import {Product} from './schemas.js';
+
+export const PRODUCT_COLUMNS = sql`id, product_code, name, unit, price_cents, active, updated_at`;
 
 export const PRODUCT_TABLE = {
   tableName: 'products',
-  columns: sql`id, product_code, name, unit, price_cents, active, updated_at`,
+  recordJson: buildRecordJson(Product, PRODUCT_COLUMNS),
 };
 
 const mapCodeConflict = createConflictMapper(
@@ -16,7 +20,7 @@ const mapCodeConflict = createConflictMapper(
 
 export function findProduct(executor, id) {
   return executor.queryRow(sql`
-    SELECT ${PRODUCT_TABLE.columns},
+    SELECT ${PRODUCT_COLUMNS},
       EXISTS (SELECT FROM order_lines WHERE product_id = ${id}) AS has_order_lines
     FROM products WHERE id = ${id} AND deleted_at IS NULL`);
 }

@@ -1,20 +1,30 @@
 import sql from 'sql-template-tag';
+import {buildRecordJson} from '../../database/record-json.js';
 import {FIELD_LIMITS} from '../../field-limits.js';
 import {listExactMatches, searchRecords} from '../search/repository.js';
-import {PRODUCT_TABLE} from './repository.js';
+import {PRODUCT_COLUMNS, PRODUCT_TABLE} from './repository.js';
+import {ProductOption} from './schemas.js';
 
 const RECENT_ORDER_COUNT = 5;
 
-function buildSource(filter) {
-  return {...PRODUCT_TABLE, textColumn: sql`search_text`, filter};
-}
+const PRODUCT_SOURCE = {...PRODUCT_TABLE, textColumn: sql`search_text`};
+const OPTION_SOURCE = {
+  ...PRODUCT_SOURCE,
+  recordJson: buildRecordJson(ProductOption, PRODUCT_COLUMNS),
+};
 
 export function searchProducts(database, {active, ...query}) {
-  return searchRecords(database, buildSource(sql`active = ${active}`), query);
+  const source = {...PRODUCT_SOURCE, filter: sql`active = ${active}`};
+  return searchRecords(database, source, query);
+}
+
+export function searchProductOptions(database, query) {
+  const source = {...OPTION_SOURCE, filter: sql`active`};
+  return searchRecords(database, source, query);
 }
 
 async function listActiveProducts(executor, filter, q) {
-  const source = buildSource(sql`active AND ${filter}`);
+  const source = {...OPTION_SOURCE, filter: sql`active AND ${filter}`};
   const limit = FIELD_LIMITS.orderLineCount;
   const {items} = await listExactMatches(executor, source, {q, limit});
   return items;

@@ -1,17 +1,25 @@
-import sql from 'sql-template-tag';
+import sql, {empty} from 'sql-template-tag';
+import {buildRecordJson} from '../../database/record-json.js';
+import {RoutableBuyer} from './schemas.js';
+
+const ROUTABLE_BUYER_JSON = buildRecordJson(
+  RoutableBuyer,
+  sql`buyer_id, name, address, city, lat, lng, lat IS NOT NULL AS has_location, orders`,
+);
 
 /** Returns each buyer that has unrouted orders, by city and name. */
 export function findRoutableBuyers(executor, {includeAmounts}) {
+  const amountColumn = includeAmounts
+    ? sql`, total_cents AS "totalCents"`
+    : empty;
   return executor.queryRows(sql`
-    SELECT buyers.id AS buyer_id, name, address, city, lat, lng,
-      lat IS NOT NULL AS has_location,
-      json_agg(json_strip_nulls(json_build_object(
-        'id', orders.id, 'orderNumber', order_number, 'itemCount', item_count,
-        'totalCents', CASE WHEN ${includeAmounts} THEN total_cents END
-      )) ORDER BY order_number) AS orders
-    FROM orders JOIN buyers ON buyers.id = orders.buyer_id
-    WHERE orders.status = 'unrouted'
-    GROUP BY buyers.id
+    SELECT ${ROUTABLE_BUYER_JSON} FROM (
+      SELECT buyer_id, json_agg(summary ORDER BY order_number) AS orders
+      FROM orders, LATERAL (
+        SELECT id, order_number AS "orderNumber", item_count AS "itemCount" ${amountColumn}
+      ) AS summary
+      WHERE status = 'unrouted' GROUP BY buyer_id
+    ) AS unrouted_orders JOIN buyers ON buyers.id = buyer_id
     ORDER BY normalize_search_text(city), search_name, buyers.id`);
 }
 

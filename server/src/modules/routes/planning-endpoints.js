@@ -1,4 +1,5 @@
 import {Type} from 'typebox';
+import {compileJsonRowSerializer} from '../../http/json-rows.js';
 import {ItemList} from '../../http/pagination.js';
 import {
   getRequestOrigin,
@@ -31,6 +32,7 @@ export async function planningEndpoints(server) {
       summary: 'Lists the unrouted orders by buyer, located or not',
       response: {200: ItemList(RoutableBuyer)},
     },
+    serializerCompiler: compileJsonRowSerializer,
     handler: async ({user}) => ({
       items: await findRoutableBuyers(server.database, {
         includeAmounts: hasPermission(user, 'orders.view'),

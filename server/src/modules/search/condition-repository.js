@@ -73,7 +73,7 @@ function buildTypoCondition({textColumn}, word) {
     buildWordsCondition(textColumn, spelling),
   );
   return sql`(${join(spellingConditions, ' OR ')}
-    OR normalize_search_text(${word}) <% ${textColumn})`;
+    OR ${textColumn} %> normalize_search_text(${word}))`;
 }
 
 /** Builds the condition that a row matches every word, allowing for typos. */

@@ -10,7 +10,7 @@ import {
 /**
  * @typedef {object} SearchSource A table with `search_name` and `deleted_at`.
  * @property {string} tableName
- * @property {Sql} columns The select list.
+ * @property {Sql} recordJson The result of `buildRecordJson`.
  * @property {Sql} textColumn The normalized text that words are matched against.
  * @property {Sql} [phoneColumn] The digits that phone numbers are matched against.
  * @property {boolean} [hasPrefixSearch] One or two letters or digits match only
@@ -19,9 +19,9 @@ import {
  * @property {Sql} [filter] A condition that every result meets.
  */
 
-function buildSelect({tableName, columns, filter = sql`true`}) {
+function buildSelect({tableName, recordJson, filter = sql`true`}) {
   return sql`
-    SELECT ${columns}, search_name FROM ${quoteIdentifier(tableName)}
+    SELECT ${recordJson}, search_name, id FROM ${quoteIdentifier(tableName)}
     WHERE deleted_at IS NULL AND ${filter}`;
 }
 

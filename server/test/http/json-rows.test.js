@@ -1,0 +1,58 @@
+// PostgreSQL serializes the records of a list, and Fastify a single record.
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {
+  addBuyer,
+  addOrder,
+  addProduct,
+  addRoute,
+  expectSuccess,
+  setDepot,
+} from '../support/fixtures.js';
+import {startTestServer} from '../support/start-test-server.js';
+
+const ESCAPED_TEXT = 'Café "Nord" \\ \t\u2028 🍋';
+
+const {admin} = await startTestServer();
+
+async function findListItem(url, id) {
+  const {items} = await expectSuccess(admin.get(url));
+  return items.find(item => item.id === id);
+}
+
+for (const url of ['/buyers', '/buyers/changes']) {
+  test(`a buyer in ${url} equals the single record`, async () => {
+    const {hasOpenOrders, ...expectedBuyer} = await addBuyer(admin, {
+      name: ESCAPED_TEXT,
+      lat: 0.1 + 0.2,
+      lng: -1e-7,
+    });
+
+    assert.deepEqual(await findListItem(url, expectedBuyer.id), expectedBuyer);
+  });
+}
+
+for (const url of ['/products', '/products/changes']) {
+  test(`a product in ${url} equals the single record`, async () => {
+    const {hasOrderLines, ...expectedProduct} = await addProduct(admin, {
+      name: ESCAPED_TEXT,
+    });
+
+    assert.deepEqual(
+      await findListItem(url, expectedProduct.id),
+      expectedProduct,
+    );
+  });
+}
+
+test('an order in /orders equals the single record', async () => {
+  await setDepot(admin);
+  const order = await addOrder(admin, {notes: ESCAPED_TEXT});
+  await addRoute(admin, {orders: [order]});
+
+  const {lines, deliveryAttempts, ...expectedOrder} = await expectSuccess(
+    admin.get(`/orders/${order.id}`),
+  );
+
+  assert.deepEqual(await findListItem('/orders', order.id), expectedOrder);
+});
