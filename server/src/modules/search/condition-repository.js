@@ -1,11 +1,14 @@
 import sql, {join} from 'sql-template-tag';
 import {buildWordsCondition} from '../../database/sql-fragments.js';
+import {FIELD_LIMITS} from '../../field-limits.js';
 
 const SHORT_QUERY_PATTERN = /^[\p{L}\p{N}]{1,2}$/u;
 const PHONE_NUMBER_PATTERN = /^[\d\s()+./-]+$/;
 const MIN_PHONE_DIGIT_COUNT = 3;
 // Codes and numbers are excluded: one different digit names another record.
 const TYPO_TOLERANT_WORD_PATTERN = /^[\p{L}\p{M}'’-]{4,}$/u;
+
+const MAX_CODE_POINT = 0x10ffff;
 
 function splitWords(searchText) {
   return searchText.split(/\s+/);
@@ -25,6 +28,12 @@ function buildSubstringCondition(source, word) {
     OR ${buildPhoneCondition(source, word)})`;
 }
 
+function isShortQuery({hasPrefixSearch}, searchText) {
+  return (
+    hasPrefixSearch && SHORT_QUERY_PATTERN.test(searchText.normalize('NFC'))
+  );
+}
+
 // Without a digit, the prefix stands alone, so that its index also gives the order.
 function buildShortQueryCondition({codeColumn}, searchText) {
   const hasPrefix = sql`search_name LIKE escape_search_text(${searchText}) || '%'`;
@@ -38,10 +47,7 @@ export function buildExactCondition(source, searchText) {
   if (searchText === '') {
     return sql`true`;
   }
-  if (
-    source.hasPrefixSearch &&
-    SHORT_QUERY_PATTERN.test(searchText.normalize('NFC'))
-  ) {
+  if (isShortQuery(source, searchText)) {
     return buildShortQueryCondition(source, searchText);
   }
   const wordConditions = splitWords(searchText).map(word =>
@@ -49,6 +55,22 @@ export function buildExactCondition(source, searchText) {
   );
   return sql`(${join(wordConditions, ' AND ')}
     OR ${buildPhoneCondition(source, searchText)})`;
+}
+
+/**
+ * Builds the equivalent of `buildExactCondition` as a range of names, or returns
+ * null when `searchText` matches more than their start. Unlike LIKE, a range can
+ * use the name index in a plan that is reused for other values.
+ */
+export function buildNameRangeCondition(source, searchText) {
+  const isPrefix =
+    searchText === '' ||
+    (isShortQuery(source, searchText) && !/\d/.test(searchText));
+  const prefix = sql`normalize_search_text(${searchText})`;
+  const lastSuffix = sql`repeat(chr(${MAX_CODE_POINT}), ${FIELD_LIMITS.nameLength})`;
+  return isPrefix
+    ? sql`search_name BETWEEN ${prefix} AND ${prefix} || ${lastSuffix}`
+    : null;
 }
 
 export function hasTypoTolerantWord(searchText) {

@@ -1,9 +1,11 @@
 import sql from 'sql-template-tag';
+import {prepareStatement} from '../../database/prepare-statement.js';
 import {quoteIdentifier} from '../../database/sql-fragments.js';
 import {buildPage, decodeCursor} from '../../http/pagination.js';
 import {
   buildExactCondition,
   buildFuzzyCondition,
+  buildNameRangeCondition,
   hasTypoTolerantWord,
 } from './condition-repository.js';
 
@@ -25,26 +27,37 @@ function buildSelect({tableName, recordJson, filter = sql`true`}) {
     WHERE deleted_at IS NULL AND ${filter}`;
 }
 
+function buildPageSelect(source, condition, limit) {
+  return sql`
+    ${buildSelect(source)} AND ${condition}
+    ORDER BY search_name, id
+    LIMIT ${limit + 1}`;
+}
+
+function buildExactStatement(source, {q = '', cursor, limit}) {
+  const searchText = q.trim();
+  const nameRange = !cursor && buildNameRangeCondition(source, searchText);
+  // Planning such a page takes about as long as reading it.
+  if (nameRange) {
+    return prepareStatement(buildPageSelect(source, nameRange, limit));
+  }
+  const cursorKeys = decodeCursor(cursor, 2);
+  const isAfterCursor = cursorKeys
+    ? sql`(search_name, id) > (${cursorKeys[0]}, ${cursorKeys[1]})`
+    : sql`true`;
+  const condition = sql`${buildExactCondition(source, searchText)} AND ${isAfterCursor}`;
+  return buildPageSelect(source, condition, limit);
+}
+
 /**
  * Returns a page of the rows that match `q` as typed, in the order of the
  * app's offline lists: by normalized name, then id.
  *
  * @param {SearchSource} source
  */
-export async function listExactMatches(
-  executor,
-  source,
-  {q = '', cursor, limit},
-) {
-  const cursorKeys = decodeCursor(cursor, 2);
-  const isAfterCursor = cursorKeys
-    ? sql`(search_name, id) > (${cursorKeys[0]}, ${cursorKeys[1]})`
-    : sql`true`;
-  const rows = await executor.queryRows(sql`
-    ${buildSelect(source)} AND ${buildExactCondition(source, q.trim())} AND ${isAfterCursor}
-    ORDER BY search_name, id
-    LIMIT ${limit + 1}`);
-  return buildPage(rows, limit, row => [row.searchName, row.id]);
+export async function listExactMatches(executor, source, query) {
+  const rows = await executor.queryRows(buildExactStatement(source, query));
+  return buildPage(rows, query.limit, row => [row.searchName, row.id]);
 }
 
 function listFuzzyMatches(database, source, {q, limit}) {
