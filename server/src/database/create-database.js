@@ -1,5 +1,6 @@
 import pg from 'pg';
 import parseTimestamp from 'postgres-date';
+import {toCamelCase} from './column-names.js';
 import {isDatabaseUnavailable, isDeadlock} from './database-errors.js';
 
 const CONNECTION_TIMEOUT_MS = 5000;
@@ -24,18 +25,6 @@ types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 types.setTypeParser(pg.types.builtins.DATE, text => text);
 // The release of this parser that pg bundles takes several times as long.
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseTimestamp);
-
-const keysByColumnName = new Map();
-
-function toCamelCase(columnName) {
-  if (!keysByColumnName.has(columnName)) {
-    keysByColumnName.set(
-      columnName,
-      columnName.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase()),
-    );
-  }
-  return keysByColumnName.get(columnName);
-}
 
 function toRecord(keys, row) {
   const record = {};

@@ -1,5 +1,6 @@
 import sql, {join} from 'sql-template-tag';
-import {quoteIdentifier, toSnakeCase} from './sql-fragments.js';
+import {toSnakeCase} from './column-names.js';
+import {quoteIdentifier} from './sql-fragments.js';
 
 /** Builds the text that `Date#toISOString` gives for the timestamp in `column`. */
 export function buildIsoTimestamp(column) {

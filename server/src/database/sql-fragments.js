@@ -1,12 +1,9 @@
 import pg from 'pg';
 import sql, {join, raw} from 'sql-template-tag';
+import {toSnakeCase} from './column-names.js';
 
 export function quoteIdentifier(name) {
   return raw(pg.escapeIdentifier(name));
-}
-
-export function toSnakeCase(key) {
-  return key.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 }
 
 function toColumn(key) {

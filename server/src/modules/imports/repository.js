@@ -1,6 +1,7 @@
 import sql, {empty} from 'sql-template-tag';
+import {toSnakeCase} from '../../database/column-names.js';
 import {isUniqueViolation} from '../../database/database-errors.js';
-import {quoteIdentifier, toSnakeCase} from '../../database/sql-fragments.js';
+import {quoteIdentifier} from '../../database/sql-fragments.js';
 import {ApiError} from '../../errors.js';
 
 const PAGE_SIZE = 500;
@@ -54,6 +55,16 @@ function executeWrite(transaction, resource, statement) {
 /** Merging entries into the search indexes in larger groups saves a third of a large import's time. */
 export function enlargePendingLists(transaction) {
   return transaction.execute(sql`SET LOCAL gin_pending_list_limit = '2MB'`);
+}
+
+/**
+ * Merges the pending lists, which every search would otherwise read until the
+ * next write, and renews the statistics that plans are based on.
+ */
+export function vacuumTable(database, resource) {
+  return database.execute(
+    sql`VACUUM (ANALYZE, SKIP_LOCKED) ${quoteIdentifier(resource)}`,
+  );
 }
 
 export function insertRecords(transaction, resource, records, createdBy) {
