@@ -49,6 +49,46 @@ test('imported buyers are in the list afterwards', async () => {
   ).toBeOnTheScreen();
 });
 
+// “Żabka” in Windows-1250.
+const CENTRAL_EUROPEAN_FILE = {
+  bytes: Buffer.from('Name,Street,Town\n\xafabka,2 Elm St,Eastvale', 'latin1'),
+};
+
+async function chooseCentralEuropean() {
+  await pressButton('Change how letters are read');
+  await pressControl('radio', /^Central European/);
+}
+
+test('the preview of a file without Unicode asks about its letters', async () => {
+  await chooseFile([], CENTRAL_EUROPEAN_FILE);
+
+  expect(await screen.findByText('Read as Western European')).toBeOnTheScreen();
+  expect(screen.getByText('“¯abka”')).toBeOnTheScreen();
+});
+
+test('the import uses the encoding that was chosen in the preview', async () => {
+  await chooseFile([], CENTRAL_EUROPEAN_FILE);
+  await chooseCentralEuropean();
+  await screen.findByText('“Żabka”');
+
+  await pressButton('Import 1 buyer');
+  await pressButton('Done');
+
+  expect(await listBuyers()).toMatchObject([{name: 'Żabka'}]);
+});
+
+test('another file does not inherit the chosen encoding', async () => {
+  const phone = await chooseFile([], CENTRAL_EUROPEAN_FILE);
+  await chooseCentralEuropean();
+  await screen.findByText('“Żabka”');
+
+  const bytes = Buffer.from(VALID_LINES.join('\n'));
+  phone.fileTransfer.setNextFile({name: 'other.csv', bytes});
+  await pressButton('Change file');
+
+  expect(await screen.findByText('Café Luna')).toBeOnTheScreen();
+});
+
 test('a row with a problem blocks the import until it is skipped', async () => {
   await chooseFile([...VALID_LINES, 'Plum Tree Deli,3 Elm St,']);
   await screen.findByText('Row 3 · Plum Tree Deli');

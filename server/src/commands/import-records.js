@@ -1,11 +1,13 @@
 import {createReadStream} from 'node:fs';
 import {resolve} from 'node:path';
 import {buffer} from 'node:stream/consumers';
-import {Argument, program} from 'commander';
+import {Argument, Option, program} from 'commander';
 import {systemClock} from '../clock.js';
+import {SELECTABLE_ENCODINGS} from '../modules/imports/encodings.js';
 import {RESOURCE_FIELDS} from '../modules/imports/fields.js';
 import {importRecords} from '../modules/imports/import-records.js';
 import {SPREADSHEET_LIMITS} from '../modules/imports/limits.js';
+import {vacuumTable} from '../modules/imports/repository.js';
 import {runCommand, runWithDatabase} from './run-command.js';
 
 /** Reads at most one byte past the limit, which is enough for the refusal. */
@@ -18,6 +20,12 @@ function readInputFile(filePath) {
 }
 
 function printReport(report) {
+  if (report.encodingCheck) {
+    const {encoding, sampleText} = report.encodingCheck;
+    console.log(
+      `Read as ${encoding}; use --encoding if this is wrong: ${sampleText}`,
+    );
+  }
   for (const {columnName, field} of report.columnFields) {
     console.log(`Column ${columnName}: ${field ?? 'ignored'}`);
   }
@@ -41,10 +49,19 @@ function checkReport({hasColumnErrors, invalidCount, errors}, skipInvalidRows) {
   }
 }
 
+async function runImport(database, resource, bytes, options) {
+  const context = {database, clock: systemClock};
+  const report = await importRecords(context, resource, bytes, options);
+  if (report.isStored) {
+    await vacuumTable(database, resource);
+  }
+  return report;
+}
+
 async function importFile(resource, filePath, {json, ...options}) {
   const bytes = await readInputFile(filePath);
   const report = await runWithDatabase(database =>
-    importRecords({database, clock: systemClock}, resource, bytes, options),
+    runImport(database, resource, bytes, options),
   );
   if (json) {
     console.log(JSON.stringify(report, null, 2));
@@ -64,6 +81,12 @@ program
   .option(
     '--column-fields <fields>',
     'the field of each column, empty for an ignored one: name,,address,city',
+  )
+  .addOption(
+    new Option(
+      '--encoding <name>',
+      "a CSV file's encoding, if it is misread",
+    ).choices(SELECTABLE_ENCODINGS),
   )
   .option('--json', "print the endpoint's response")
   .action(importFile);

@@ -111,6 +111,34 @@ export const spreadsheets = {
     unconfirmedMessage: 'Importing the same file again is safe.',
   },
 
+  encoding: {
+    heading: 'Do these letters look right?',
+    checking: 'Reading again…',
+    sample: text => `“${text}”`,
+    readAs: name => `Read as ${name}`,
+    changeLabel: 'Change how letters are read',
+    sheetTitle: 'Read the letters as',
+    sheetSubtitle: 'Choose the language the file was saved in',
+    options: {
+      'windows-1252': {
+        label: 'Western European',
+        support: 'English, German, French, Spanish, Nordic',
+      },
+      'windows-1250': {
+        label: 'Central European',
+        support: 'Polish, Czech, Hungarian, Croatian',
+      },
+      'windows-1251': {label: 'Cyrillic'},
+      'windows-1253': {label: 'Greek'},
+      'windows-1254': {label: 'Turkish'},
+      'windows-1255': {label: 'Hebrew'},
+      'windows-1256': {label: 'Arabic'},
+      'windows-1257': {label: 'Baltic'},
+      macintosh: {label: 'Western European, from a Mac'},
+      'utf-8': {label: 'Unicode (UTF-8)'},
+    },
+  },
+
   result: {
     title: countText => `${countText} imported`,
     message: 'Your team can use them right away.',

@@ -22,6 +22,8 @@ export const RecordImportStore = types
     fileName: types.maybeNull(types.string),
     /** The user's field for each column, or null while the headers decide. */
     assignedFields: types.frozen(null),
+    /** The user's encoding for a CSV file, or null while the server detects it. */
+    assignedEncoding: types.maybeNull(types.string),
     /** The server's ImportReport: a preview, or the result once `isStored`. */
     report: types.frozen(null),
     isLoading: false,
@@ -47,6 +49,7 @@ export const RecordImportStore = types
       return api.spreadsheets.importFile(self.resource, bytes, {
         ...query,
         columnFields,
+        encoding: self.assignedEncoding ?? undefined,
       });
     }
 
@@ -58,6 +61,7 @@ export const RecordImportStore = types
             self.pickedFile = pickedFile;
             self.fileName = pickedFile.name;
             self.assignedFields = null;
+            self.assignedEncoding = null;
             self.report = null;
             self.loadPreview();
           }
@@ -77,6 +81,11 @@ export const RecordImportStore = types
             field: self.assignedFields[index],
           })),
         };
+        self.loadPreview();
+      },
+
+      assignEncoding(encoding) {
+        self.assignedEncoding = encoding;
         self.loadPreview();
       },
 

@@ -43,6 +43,7 @@ export function buildReport({table, fields, columnProblems, plan, isStored}) {
   return {
     isStored,
     sheetName: table.sheetName,
+    encodingCheck: table.encodingCheck,
     rowCount: table.rows.length,
     createdCount: plan?.created.length ?? 0,
     updatedCount: plan?.updated.length ?? 0,

@@ -1,6 +1,7 @@
 import {Type} from 'typebox';
 import {importRecords} from './import-records.js';
 import {SPREADSHEET_LIMITS} from './limits.js';
+import {vacuumTable} from './repository.js';
 import {
   FILE_MEDIA_TYPE,
   FileBody,
@@ -30,13 +31,17 @@ export async function importEndpoints(server) {
         body: FileBody,
         response: {200: Type.Ref(ImportReport.$id)},
       },
-      handler: ({body, query: {dryRun, skipInvalidRows, columnFields}, user}) =>
-        importRecords(server, resource, body, {
-          dryRun,
-          skipInvalidRows,
-          columnFields,
-          userId: user.id,
-        }),
+      async handler({body, query, user, log}) {
+        const options = {...query, userId: user.id};
+        const report = await importRecords(server, resource, body, options);
+        if (report.isStored) {
+          // The rows are committed and searchable, so the response does not wait.
+          vacuumTable(server.database, resource).catch(error =>
+            log.warn({err: error}, 'vacuum after import failed'),
+          );
+        }
+        return report;
+      },
     });
   }
 }

@@ -66,14 +66,19 @@ export async function importRecords(
   bytes,
   options,
 ) {
-  const {dryRun, skipInvalidRows, columnFields, userId = null} = options;
+  const {
+    dryRun,
+    skipInvalidRows,
+    columnFields,
+    encoding,
+    userId = null,
+  } = options;
   const fields = RESOURCE_FIELDS[resource];
   const rules = RESOURCE_RULES[resource];
-  const table = await readTable(
-    bytes,
-    resource,
-    parseColumnFields(columnFields, fields),
-  );
+  const table = await readTable(bytes, resource, {
+    assignedFields: parseColumnFields(columnFields, fields),
+    assignedEncoding: encoding,
+  });
 
   const columnProblems = listColumnProblems(table.columns, fields, rules);
   if (columnProblems.length > 0) {

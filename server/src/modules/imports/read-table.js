@@ -12,7 +12,11 @@ function mapWorkerError(error) {
 }
 
 /** Reads a CSV or XLSX file in a worker; see `readFile` for the result. */
-export async function readTable(bytes, resource, assignedFields) {
+export async function readTable(
+  bytes,
+  resource,
+  {assignedFields, assignedEncoding},
+) {
   if (!bytes?.length) {
     throw createRefusal('empty');
   }
@@ -21,7 +25,7 @@ export async function readTable(bytes, resource, assignedFields) {
   }
   const {table, refusal} = await runWorker(
     WORKER_URL,
-    {bytes, resource, assignedFields},
+    {bytes, resource, assignedFields, assignedEncoding},
     WORKER_LIMITS,
   ).catch(mapWorkerError);
   if (refusal) {

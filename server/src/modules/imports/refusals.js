@@ -8,15 +8,11 @@ const REFUSALS = {
   empty: () => [400, 'The file has no rows below its column names.'],
   not_spreadsheet: () => [
     400,
-    'The file is not a spreadsheet, or it is damaged. Save it as XLSX or CSV.',
+    'The file is not a spreadsheet, or it is damaged. Save it as XLSX or CSV UTF-8.',
   ],
   legacy_workbook: () => [
     400,
     'The file is in an old Office format or has a password. Save it as XLSX or CSV, without a password.',
-  ],
-  unknown_encoding: () => [
-    400,
-    'The text in the file could not be read. Save it as XLSX or as CSV UTF-8.',
   ],
   unbalanced_quote: ({rowNumber}) => [
     400,

@@ -1,5 +1,6 @@
 import {Type} from 'typebox';
 import {Nullable, StringEnum, Text} from '../../http/schema-types.js';
+import {SELECTABLE_ENCODINGS} from './encodings.js';
 
 export const FILE_MEDIA_TYPE = 'application/octet-stream';
 
@@ -29,6 +30,11 @@ export const ImportQuery = Type.Object({
     description:
       'Replaces the matching by header: the field of each column, comma-separated and empty for an ignored one, as in "name,,city".',
   }),
+  encoding: Type.Optional(
+    StringEnum(SELECTABLE_ENCODINGS, {
+      description: 'Replaces the detected encoding of a CSV file.',
+    }),
+  ),
 });
 
 const NullableText = Nullable(Type.String());
@@ -67,6 +73,15 @@ export const ImportReport = Type.Object(
       Type.String({
         description: 'Null unless the workbook has several sheets.',
       }),
+    ),
+    encodingCheck: Nullable(
+      Type.Object(
+        {encoding: StringEnum(SELECTABLE_ENCODINGS), sampleText: Type.String()},
+        {
+          description:
+            'Set for a CSV file whose bytes fit several encodings. If sampleText reads wrong, repeat the request with another encoding.',
+        },
+      ),
     ),
     rowCount: Type.Integer(),
     createdCount: Type.Integer(),

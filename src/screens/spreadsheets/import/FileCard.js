@@ -4,11 +4,11 @@ import {IconTile} from '../../../components/IconTile/IconTile';
 import {ListCard} from '../../../components/ListCard/ListCard';
 import {ListRow} from '../../../components/ListRow/ListRow';
 import {RowDivider} from '../../../components/RowDivider/RowDivider';
-import {ThemedButton} from '../../../components/ThemedButton/ThemedButton';
 import {ThemedText} from '../../../components/ThemedText/ThemedText';
 import {strings} from '../../../constants/strings';
 import {spacing} from '../../../constants/theme';
 import {useAppTheme} from '../../../hooks/useAppTheme';
+import {ChangeButton} from './ChangeButton';
 
 const {preview} = strings.spreadsheets;
 
@@ -60,14 +60,10 @@ export function FileCard({fileName, report, isDisabled, onChange}) {
         }
         trailing={
           onChange && (
-            <ThemedButton
-              variant="text"
-              isCompact
-              label={preview.change}
+            <ChangeButton
               accessibilityLabel={preview.changeLabel}
               isDisabled={isDisabled}
               onPress={onChange}
-              style={styles.change}
             />
           )
         }
@@ -89,7 +85,6 @@ export function FileCard({fileName, report, isDisabled, onChange}) {
 }
 
 const styles = StyleSheet.create({
-  change: {marginRight: -spacing.sm},
   counts: {flexDirection: 'row', paddingVertical: spacing.md},
   count: {flex: 1, alignItems: 'center'},
   dividedCount: {borderLeftWidth: 1},

@@ -5,6 +5,7 @@ import {ListSkeleton} from '../../../components/ListSkeleton/ListSkeleton';
 import {ScreenScrollView} from '../../../components/ScreenScrollView/ScreenScrollView';
 import {strings} from '../../../constants/strings';
 import {ColumnList} from './ColumnList';
+import {EncodingCheck} from './EncodingCheck';
 import {FileCard} from './FileCard';
 import {PreviewRowList} from './PreviewRowList';
 import {ProblemList} from './ProblemList';
@@ -27,6 +28,14 @@ export const ImportPreview = observer(function ImportPreview({
         isDisabled={isDisabled}
         onChange={() => store.chooseFile()}
       />
+      {report?.encodingCheck && (
+        <EncodingCheck
+          encoding={store.assignedEncoding ?? report.encodingCheck.encoding}
+          sampleText={checkedReport?.encodingCheck.sampleText}
+          isDisabled={isDisabled}
+          onAssign={store.assignEncoding}
+        />
+      )}
       {checkedReport?.hasColumnErrors && (
         <AlertBanner
           tone="warning"

@@ -1,38 +1,24 @@
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
+import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
+import {chardet} from 'jschardet';
+import {DEFAULT_CODE_PAGE} from '../encodings.js';
 import {createRefusal} from '../refusals.js';
 
-const BLOCK_BYTE_COUNT = 4096;
-const SAMPLE_BYTE_COUNT = 4 * BLOCK_BYTE_COUNT;
+// A short list does not reveal its code page: with several to choose from, the
+// detector reads £4.35 as Ł4.35.
+const DETECTED_ENCODINGS = ['ascii', 'utf-8', 'utf-16', DEFAULT_CODE_PAGE];
 
-// The encodings that chardet chooses from, each with its decoder. Given all of
-// them, it takes a short Windows-1252 list for ISO-8859-2 and reads £ as Ł.
-const DECODERS = {
-  ASCII: 'utf-8',
-  'UTF-8': 'utf-8',
-  'UTF-16LE': 'utf-16le',
-  'UTF-16BE': 'utf-16be',
-  'ISO-8859-1': 'windows-1252',
-  'windows-1252': 'windows-1252',
-  'windows-1251': 'windows-1251',
-};
-
-/** chardet is slow, so it gets only the part where the encodings start to differ. */
-function getSample(bytes) {
-  const nonAsciiIndex = bytes.findIndex(byte => byte > 0x7f);
-  const blockIndex = Math.floor(Math.max(nonAsciiIndex, 0) / BLOCK_BYTE_COUNT);
-  const startIndex = blockIndex * BLOCK_BYTE_COUNT;
-  return bytes.subarray(startIndex, startIndex + SAMPLE_BYTE_COUNT);
+function detectEncoding(bytes) {
+  const {encoding} = chardet.detect(bytes, {
+    includeEncodings: DETECTED_ENCODINGS,
+    maxBytes: bytes.length,
+  });
+  if (!encoding) {
+    throw createRefusal('not_spreadsheet');
+  }
+  return encoding.toLowerCase();
 }
 
-export function decodeText(bytes) {
-  const match = chardet
-    .analyse(getSample(bytes))
-    .find(({name, confidence}) => confidence > 0 && name in DECODERS);
-  if (!match) {
-    throw createRefusal(
-      bytes.includes(0) ? 'not_spreadsheet' : 'unknown_encoding',
-    );
-  }
-  return iconv.decode(bytes, DECODERS[match.name]);
+/** A byte order mark overrides `encoding`. */
+export function decodeText(bytes, encoding = detectEncoding(bytes)) {
+  return {text: legacyHookDecode(bytes, encoding), encoding};
 }

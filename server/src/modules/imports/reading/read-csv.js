@@ -1,7 +1,9 @@
 import Papa from 'papaparse';
+import {DEFAULT_CODE_PAGE} from '../encodings.js';
 import {createRefusal} from '../refusals.js';
 import {collectRow} from './collect-row.js';
 import {decodeText} from './decode-text.js';
+import {findEncodingSample} from './find-encoding-sample.js';
 import {findHeaderRow, HEADER_SEARCH_ROW_COUNT} from './match-headers.js';
 
 // PDF, HTML, XML, JSON and RTF, or a run of control characters, as binary files have.
@@ -33,9 +35,7 @@ function trimQuotedValues(text, delimiter) {
   return text.replace(paddedValue, '$1$2');
 }
 
-/** @returns {{name: null, rows: {rowNumber: number, cells: string[]}[]}[]} One sheet. */
-export function readSheets(bytes, fields) {
-  const text = decodeText(bytes).replace(/\r\r?\n|\r/g, '\n');
+function parseRows(text, fields) {
   if (OTHER_FORMAT.test(text)) {
     throw createRefusal('not_spreadsheet');
   }
@@ -57,5 +57,22 @@ export function readSheets(bytes, fields) {
       collectRow(rows, {rowNumber, cells});
     },
   });
-  return [{name: null, rows}];
+  return rows;
+}
+
+/**
+ * Reads the file as one sheet. Unless the file turned out to be Unicode,
+ * `encodingCheck` lets the user confirm its encoding.
+ *
+ * @returns {{sheets: {name: null, rows: object[]}[], encodingCheck: object | null}}
+ */
+export function readSheets(bytes, {fields, assignedEncoding}) {
+  const {text, encoding} = decodeText(bytes, assignedEncoding);
+  const rows = parseRows(text.replace(/\r\r?\n|\r/g, '\n'), fields);
+  const isUncertain = assignedEncoding || encoding === DEFAULT_CODE_PAGE;
+  const sampleText = isUncertain && findEncodingSample(rows);
+  return {
+    sheets: [{name: null, rows}],
+    encodingCheck: sampleText ? {encoding, sampleText} : null,
+  };
 }

@@ -57,12 +57,21 @@ function parseRow({rowNumber, cells}, columns, fields) {
  * as batches of UTF-8 JSON, because receiving them whole would block the main thread.
  *
  * @param {string[]} [assignedFields] A field key or '' per column; overrides the headers.
+ * @param {string} [assignedEncoding] Overrides the detected encoding of a CSV file.
  */
-export async function readFile({bytes, resource, assignedFields}) {
+export async function readFile({
+  bytes,
+  resource,
+  assignedFields,
+  assignedEncoding,
+}) {
   const fields = RESOURCE_FIELDS[resource];
   const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   const {readSheets} = await loadReader(buffer);
-  const sheets = await readSheets(buffer, fields);
+  const {sheets, encodingCheck = null} = await readSheets(buffer, {
+    fields,
+    assignedEncoding,
+  });
   const table = findTable(sheets, fields);
   const columns = describeColumns(
     table,
@@ -70,6 +79,7 @@ export async function readFile({bytes, resource, assignedFields}) {
   );
   return {
     sheetName: sheets.length > 1 ? table.sheetName : null,
+    encodingCheck,
     headerRowNumber: table.headerRowNumber,
     columns,
     rowBatches: Array.from(splitIntoBatches(table.rows), batch =>

@@ -43,14 +43,15 @@ async function parseWorkbook(bytes) {
   }
 }
 
-/** @returns {Promise<{name: string, rows: {rowNumber: number, cells: unknown[]}[]}[]>} */
+function toSheet({sheet, data}) {
+  const rows = [];
+  data.forEach((cells, index) =>
+    collectRow(rows, {rowNumber: index + 1, cells}),
+  );
+  return {name: sheet, rows};
+}
+
+/** @returns {Promise<{sheets: {name: string, rows: {rowNumber: number, cells: unknown[]}[]}[]}>} */
 export async function readSheets(bytes) {
-  const sheets = await parseWorkbook(bytes);
-  return sheets.map(({sheet, data}) => {
-    const rows = [];
-    data.forEach((cells, index) =>
-      collectRow(rows, {rowNumber: index + 1, cells}),
-    );
-    return {name: sheet, rows};
-  });
+  return {sheets: (await parseWorkbook(bytes)).map(toSheet)};
 }
