@@ -4,6 +4,10 @@ import {createTaskQueue} from '../../utils/createTaskQueue';
 
 const DAMAGED_FILE_MESSAGE = /malformed|not a database|no such table/i;
 
+// 16 MB holds the indexes of 50,000 buyers, whose pages a sync changes at random.
+const CONNECTION_SETTINGS =
+  'PRAGMA secure_delete = ON; PRAGMA cache_size = -16000';
+
 async function runInTransaction(connection, operation) {
   await connection.execAsync('BEGIN');
   try {
@@ -49,7 +53,7 @@ export function createLocalDatabase({cacheDatabase, name, migrations}) {
   async function openConnection() {
     connection ??= await cacheDatabase.openDatabase(name);
     if (!isMigrated) {
-      await connection.execAsync('PRAGMA secure_delete = ON');
+      await connection.execAsync(CONNECTION_SETTINGS);
       await applyMigrations(connection, migrations);
       isMigrated = true;
     }

@@ -17,13 +17,21 @@ const VIEW_PERMISSIONS = {
   buyers: PERMISSIONS.buyersView,
 };
 
+/** Each page is stored while the next one downloads. */
 async function pullChangeFeed(resource, feedTable) {
-  let isComplete = false;
-  while (!isComplete) {
-    const cursor = await feedTable.readCursor();
-    const page = await resource.listChanges({cursor, limit: FEED_PAGE_SIZE});
-    const isApplied = await feedTable.applyChanges(cursor, page);
-    isComplete = isApplied && !page.hasMore;
+  const fetchPage = cursor =>
+    resource.listChanges({cursor, limit: FEED_PAGE_SIZE});
+
+  let cursor = await feedTable.readCursor();
+  let page = await fetchPage(cursor);
+  while (page) {
+    const [isApplied, nextPage] = await Promise.all([
+      feedTable.applyChanges(cursor, page),
+      page.hasMore && fetchPage(page.nextCursor),
+    ]);
+    // A table that was cleared meanwhile starts again.
+    cursor = isApplied ? page.nextCursor : await feedTable.readCursor();
+    page = isApplied ? nextPage : await fetchPage(cursor);
   }
 }
 
