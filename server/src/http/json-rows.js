@@ -1,6 +1,10 @@
+function serializeElement(element) {
+  return typeof element === 'object' ? element.json : JSON.stringify(element);
+}
+
 function serializeValue(value) {
   return Array.isArray(value)
-    ? `[${value.map(row => row.json).join(',')}]`
+    ? `[${value.map(serializeElement).join(',')}]`
     : JSON.stringify(value);
 }
 
@@ -12,8 +16,8 @@ function serializeBody(body) {
 }
 
 /**
- * The `serializerCompiler` of an endpoint whose response arrays hold rows that
- * were selected with `buildRecordJson`. Only each row's `json` is sent.
+ * The `serializerCompiler` of an endpoint whose response arrays hold primitives,
+ * or rows that were selected with `buildRecordJson`. Only each row's `json` is sent.
  */
 export function compileJsonRowSerializer() {
   return serializeBody;

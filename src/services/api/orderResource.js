@@ -4,8 +4,8 @@ export function createOrderResource(http) {
   return {
     /** @returns {Promise<{items: Schemas['OrderListItem'][], nextCursor: ?string}>} */
     listOrders: query => http.get('/orders', query),
-    /** @returns {Promise<{items: Schemas['Order'][]}>} */
-    listOpenOrders: () => http.get('/orders/open'),
+    /** @returns {Promise<{items: Schemas['Order'][], orderNumbers: number[], nextCursor: string}>} */
+    listOpenOrders: query => http.get('/orders/open', query),
     /** @returns {Promise<Schemas['OrderSummary']>} */
     getOrderSummary: () => http.get('/orders/summary'),
     /** @returns {Promise<Schemas['Order']>} */

@@ -3,11 +3,11 @@ import {
   buildNamePrefixCondition,
   buildWordsCondition,
   createRecordAccess,
-  deleteOtherRows,
   joinConditions,
   queryPage,
   upsertRows,
 } from './cacheStatements';
+import {createFeedCursor} from './createFeedCursor';
 
 const GROUP_CONDITIONS = {
   unrouted: {sql: "status = 'unrouted'"},
@@ -15,7 +15,7 @@ const GROUP_CONDITIONS = {
   archived: {sql: "status = 'archived'"},
 };
 
-const OPEN_CONDITION = {sql: "status <> 'archived'", params: []};
+const IS_OPEN = "status <> 'archived'";
 
 const ORDER_NUMBER_PATTERN = /^#?\s*(\d{1,9})$/;
 
@@ -32,7 +32,7 @@ const SUMMARY_SQL = `
     SELECT status, buyer_id, status = 'unrouted' AS is_unrouted,
       summary ->> '$.totalCents' AS total_cents,
       summary ->> '$.buyer.hasLocation' AS has_location
-    FROM orders WHERE ${OPEN_CONDITION.sql}
+    FROM orders WHERE ${IS_OPEN}
   )`;
 
 /** `order` is a list row, or a full record when it has `lines`. */
@@ -59,21 +59,19 @@ function buildSearchCondition(searchText) {
   ]);
 }
 
-/** A pull follows every write and brings all open orders, of which few have changed. */
-async function selectChangedOrders(connection, orders) {
-  const rows = await connection.getAllAsync(
-    `SELECT id, record FROM orders WHERE ${OPEN_CONDITION.sql}`,
-    [],
+/** Deletes first: an order created while the page was read is only in `items`. */
+async function storeOpenOrders(connection, {items, orderNumbers}) {
+  await connection.runAsync(
+    `DELETE FROM orders
+     WHERE ${IS_OPEN} AND order_number NOT IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(orderNumbers)],
   );
-  const recordsById = new Map(rows.map(row => [row.id, row.record]));
-  return orders.filter(order => {
-    const record = recordsById.get(order.id);
-    return !record || record !== JSON.stringify(order);
-  });
+  await upsertRows(connection, 'orders', items.map(toRow));
 }
 
 export function createOrderCache(database) {
   return {
+    ...createFeedCursor(database, 'orders', storeOpenOrders),
     deleteRecord: createRecordAccess(database, 'orders').deleteRecord,
 
     /** A list row can be newer than the record; the lines hold while `version` does. */
@@ -112,12 +110,5 @@ export function createOrderCache(database) {
       database.runTransaction(connection =>
         upsertRows(connection, 'orders', orders.map(toRow)),
       ),
-
-    replaceOpenOrders: orders =>
-      database.runTransaction(async connection => {
-        await deleteOtherRows(connection, 'orders', OPEN_CONDITION, orders);
-        const changedOrders = await selectChangedOrders(connection, orders);
-        await upsertRows(connection, 'orders', changedOrders.map(toRow));
-      }),
   };
 }

@@ -18,10 +18,7 @@ const VIEW_PERMISSIONS = {
 };
 
 /** Each page is stored while the next one downloads. */
-async function pullChangeFeed(resource, feedTable) {
-  const fetchPage = cursor =>
-    resource.listChanges({cursor, limit: FEED_PAGE_SIZE});
-
+async function pullPages(fetchPage, feedTable) {
   let cursor = await feedTable.readCursor();
   let page = await fetchPage(cursor);
   while (page) {
@@ -33,6 +30,13 @@ async function pullChangeFeed(resource, feedTable) {
     cursor = isApplied ? page.nextCursor : await feedTable.readCursor();
     page = isApplied ? nextPage : await fetchPage(cursor);
   }
+}
+
+function pullChangeFeed(resource, feedTable) {
+  return pullPages(
+    cursor => resource.listChanges({cursor, limit: FEED_PAGE_SIZE}),
+    feedTable,
+  );
 }
 
 /**
@@ -54,10 +58,8 @@ export function createPullers({api, cache}, getContext) {
       });
       await cache.routes.replaceRange({...dates, userId: user.id}, items);
     },
-    async orders() {
-      const {items} = await api.orders.listOpenOrders();
-      await cache.orders.replaceOpenOrders(items);
-    },
+    orders: () =>
+      pullPages(cursor => api.orders.listOpenOrders({cursor}), cache.orders),
     products: () => pullChangeFeed(api.products, cache.products),
     buyers: () => pullChangeFeed(api.buyers, cache.buyers),
   };

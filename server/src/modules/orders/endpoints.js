@@ -9,7 +9,6 @@ import {changeOrder} from './change-order.js';
 import {deleteUnroutedOrder} from './delete-unrouted-order.js';
 import {getOrder} from './get-order.js';
 import {orderListEndpoints} from './list-endpoints.js';
-import {openOrderEndpoints} from './open-endpoints.js';
 import {saveNewOrder} from './save-new-order.js';
 import {
   ArchiveRequest,
@@ -22,7 +21,6 @@ import {
 export async function orderEndpoints(server) {
   server.addSchema(Order);
   server.register(orderListEndpoints);
-  server.register(openOrderEndpoints);
 
   server.post('/orders', {
     config: {access: ['orders.edit']},

@@ -1,9 +1,16 @@
 import {Type} from 'typebox';
 import {compileJsonRowSerializer} from '../../http/json-rows.js';
 import {Page} from '../../http/pagination.js';
+import {listOpenOrders} from './list-open-orders.js';
 import {listOrders} from './list-repository.js';
 import {summarizeOpenOrders} from './repository.js';
-import {OrderListItem, OrderListQuery, OrderSummary} from './schemas.js';
+import {
+  OpenOrders,
+  OpenOrdersQuery,
+  OrderListItem,
+  OrderListQuery,
+  OrderSummary,
+} from './schemas.js';
 
 export async function orderListEndpoints(server) {
   server.addSchema(OrderListItem);
@@ -20,6 +27,18 @@ export async function orderListEndpoints(server) {
     },
     serializerCompiler: compileJsonRowSerializer,
     handler: request => listOrders(server.database, request.query),
+  });
+
+  server.get('/orders/open', {
+    config: {access: ['orders.view']},
+    schema: {
+      operationId: 'listOpenOrders',
+      summary: 'Returns every order that is not archived, with its lines',
+      querystring: OpenOrdersQuery,
+      response: {200: OpenOrders},
+    },
+    serializerCompiler: compileJsonRowSerializer,
+    handler: request => listOpenOrders(server, request.query),
   });
 
   server.get('/orders/summary', {

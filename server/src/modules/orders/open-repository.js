@@ -1,25 +1,45 @@
 import sql from 'sql-template-tag';
+import {buildRecordJson} from '../../database/record-json.js';
 import {ORDER_COLUMNS} from './repository.js';
+import {Order} from './schemas.js';
 
-// Changes whenever anything in ORDER_COLUMNS does. xmin identifies the version of
-// a row. Lines and delivery attempts are written only together with their order,
-// and stops only together with their route.
-const FINGERPRINT = sql`concat_ws(' ',
-  orders.xmin,
-  (SELECT revision FROM buyers WHERE buyers.id = orders.buyer_id),
-  (SELECT xmin FROM routes WHERE routes.id = orders.route_id),
-  (SELECT hashtextextended(string_agg(id || display_name, '' ORDER BY id), 0) FROM users))`;
+const ORDER_JSON = buildRecordJson(Order, ORDER_COLUMNS);
 
-/** Returns `{id, fingerprint}` for each order that is not archived, newest first. */
-export function listOpenOrderFingerprints(executor) {
-  return executor.queryRows(sql`
-    SELECT id, ${FINGERPRINT} AS fingerprint FROM orders
-    WHERE status <> 'archived' ORDER BY order_number DESC`);
+/**
+ * Returns the numbers of the orders that are not archived, a hash of the users'
+ * names, and `transactionId`: every write that this read cannot see has that id
+ * or a later one.
+ */
+export function readOpenOrderState(executor) {
+  return executor.queryRow(sql`
+    SELECT pg_snapshot_xmin(pg_current_snapshot())::text::bigint AS transaction_id,
+      (SELECT md5(string_agg(id || display_name, '' ORDER BY id)) FROM users) AS user_name_hash,
+      (SELECT coalesce(json_agg(order_number ORDER BY order_number DESC), '[]')
+        FROM orders WHERE status <> 'archived') AS order_numbers`);
 }
 
-/** Returns the orders among `ids` that are not archived, each with its `fingerprint`. */
-export function listFingerprintedOrders(executor, ids) {
+// xmin is the transaction that last wrote a row; comparing ages survives wraparound.
+// These three rows cover an order's record but for the users' names: lines and
+// delivery attempts are written only with their order, and stops with their route.
+function buildChangedCondition(transactionId) {
+  const isRecent = column =>
+    sql`age(${column}) <= age(${transactionId}::xid8::xid)`;
+  return sql`(${isRecent(sql`orders.xmin`)}
+    OR (SELECT ${isRecent(sql`buyers.xmin`)} FROM buyers WHERE buyers.id = orders.buyer_id)
+    OR (SELECT ${isRecent(sql`routes.xmin`)} FROM routes WHERE routes.id = orders.route_id))`;
+}
+
+/**
+ * Returns the orders that are not archived, newest first. `sinceTransactionId`,
+ * unless null, keeps those that this transaction or a later one wrote.
+ */
+export function selectOpenOrders(executor, sinceTransactionId) {
+  const isChanged =
+    sinceTransactionId === null
+      ? sql`true`
+      : buildChangedCondition(sinceTransactionId);
   return executor.queryRows(sql`
-    SELECT ${ORDER_COLUMNS}, ${FINGERPRINT} AS fingerprint FROM orders
-    WHERE id = ANY (${ids}) AND status <> 'archived'`);
+    SELECT ${ORDER_JSON} FROM orders
+    WHERE status <> 'archived' AND ${isChanged}
+    ORDER BY order_number DESC`);
 }

@@ -95,6 +95,24 @@ export const Order = Type.Object(
   {$id: 'Order'},
 );
 
+export const OpenOrdersQuery = Type.Object({
+  cursor: Type.Optional(
+    Type.String({
+      pattern: '^[1-9]\\d{0,14}\\.[0-9a-f]{32}$',
+      description:
+        'An earlier nextCursor. Orders that have not changed since may then be left out of items.',
+    }),
+  ),
+});
+
+export const OpenOrders = Type.Object({
+  items: Type.Array(Type.Ref(Order.$id)),
+  orderNumbers: Type.Array(Type.Integer(), {
+    description: 'Those of all open orders, changed or not.',
+  }),
+  nextCursor: Type.String(),
+});
+
 const CentsSum = Type.String({
   pattern: '^\\d+$',
   description: 'Decimal digits, because a sum of totals can exceed 2^53.',
