@@ -1,4 +1,5 @@
-import {unzipSync, zipSync} from 'fflate';
+import {PassThrough} from 'node:stream';
+import {unzipSync, Zip, ZipPassThrough} from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import {SPREADSHEET_LIMITS} from '../limits.js';
 import {createRefusal, REFUSAL_CODE} from '../refusals.js';
@@ -27,10 +28,25 @@ function unpackEntries(bytes) {
   });
 }
 
+/** Streams an uncompressed archive, which as one buffer would copy every entry. */
+function createArchiveStream(entries) {
+  const stream = new PassThrough();
+  const archive = new Zip((error, chunk) =>
+    error ? stream.destroy(error) : stream.write(chunk),
+  );
+  for (const [path, content] of Object.entries(entries)) {
+    const entry = new ZipPassThrough(path);
+    archive.add(entry);
+    entry.push(content, true);
+  }
+  archive.end();
+  return stream.end();
+}
+
 function repackWorkbook(bytes) {
   const entries = unpackEntries(bytes);
   preserveDisplayedText(entries);
-  return Buffer.from(zipSync(entries, {level: 0}).buffer);
+  return createArchiveStream(entries);
 }
 
 async function parseWorkbook(bytes) {
