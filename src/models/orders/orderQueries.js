@@ -27,11 +27,8 @@ export const orderSummaryQuery = {
 /** Parameters: `{orderId}`. */
 export const orderQuery = {
   readCache: ({cache}, {orderId}) => cache.orders.findOrder(orderId),
-  async readServer({api, cache}, {orderId}) {
-    const order = await api.orders.getOrder(orderId);
-    await cache.orders.saveOrders([order]);
-    return order;
-  },
+  readServer: ({api, cache}, {orderId}) =>
+    cache.orders.fetchAndSaveOrder(() => api.orders.getOrder(orderId)),
   deleteCached: ({cache}, {orderId}) => cache.orders.deleteRecord(orderId),
 };
 

@@ -1,7 +1,7 @@
 import {upsertRows} from './cacheStatements';
 
 /**
- * Returns `readCursor` and `applyChanges` for a table that a server feed keeps current.
+ * Tracks how far a server feed has been stored in `tableName`.
  *
  * @param {(connection: object, page: object) => Promise<void>} storePage
  */
@@ -14,25 +14,33 @@ export function createFeedCursor(database, tableName, storePage) {
     return row?.cursor;
   }
 
+  /** Runs `operation` in a transaction if `cursor` is still the stored one, and resolves with whether it was. */
+  function runAtCursor(cursor, operation) {
+    return database.runTransaction(async connection => {
+      const isCurrent = (await selectCursor(connection)) === cursor;
+      if (isCurrent) {
+        await operation(connection);
+      }
+      return isCurrent;
+    });
+  }
+
   /**
    * Stores a page that was requested with `cursor`, together with its next
    * cursor. Resolves with false, storing nothing, if the table was cleared since.
    */
   function applyChanges(cursor, page) {
-    return database.runTransaction(async connection => {
-      if ((await selectCursor(connection)) !== cursor) {
-        return false;
-      }
+    return runAtCursor(cursor, async connection => {
       await storePage(connection, page);
       await upsertRows(connection, 'feed_cursors', [
         {table_name: tableName, cursor: page.nextCursor},
       ]);
-      return true;
     });
   }
 
   return {
     readCursor: () => database.runTransaction(selectCursor),
+    runAtCursor,
     applyChanges,
   };
 }

@@ -70,8 +70,9 @@ async function storeOpenOrders(connection, {items, orderNumbers}) {
 }
 
 export function createOrderCache(database) {
+  const feedCursor = createFeedCursor(database, 'orders', storeOpenOrders);
   return {
-    ...createFeedCursor(database, 'orders', storeOpenOrders),
+    ...feedCursor,
     deleteRecord: createRecordAccess(database, 'orders').deleteRecord,
 
     /** A list row can be newer than the record; the lines hold while `version` does. */
@@ -105,6 +106,21 @@ export function createOrderCache(database) {
     },
 
     summarizeOpenOrders: () => database.queryRow(SUMMARY_SQL),
+
+    /**
+     * Resolves with the order that `fetchOrder` gives. It is cached unless a pull was
+     * stored meanwhile, whose copy may be newer and would not be sent again.
+     */
+    async fetchAndSaveOrder(fetchOrder) {
+      const [cursor, order] = await Promise.all([
+        feedCursor.readCursor(),
+        fetchOrder(),
+      ]);
+      await feedCursor.runAtCursor(cursor, connection =>
+        upsertRows(connection, 'orders', [toRow(order)]),
+      );
+      return order;
+    },
 
     saveOrders: orders =>
       database.runTransaction(connection =>

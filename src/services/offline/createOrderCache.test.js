@@ -125,6 +125,28 @@ describe('applying a page of open orders', () => {
     expect(await cache.findOrder(second.id)).toBeNull();
   });
 
+  test('outlasts an older copy that arrives after it', async () => {
+    const cache = await createFilledCache([first]);
+    const editedOrder = {...first, version: 2, totalCents: 2250};
+
+    await cache.fetchAndSaveOrder(async () => {
+      await applyPage(cache, [editedOrder], [1]);
+      return first;
+    });
+
+    expect(await cache.findOrder(first.id)).toEqual(editedOrder);
+  });
+
+  test('gives way to a copy that is requested after it', async () => {
+    const cache = await createFilledCache([]);
+    const editedOrder = {...first, version: 2, totalCents: 2250};
+    await applyPage(cache, [first], [1]);
+
+    await cache.fetchAndSaveOrder(async () => editedOrder);
+
+    expect(await cache.findOrder(first.id)).toEqual(editedOrder);
+  });
+
   test('keeps a new order that orderNumbers does not list yet', async () => {
     const cache = await createFilledCache([first]);
 
