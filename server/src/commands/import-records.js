@@ -49,19 +49,10 @@ function checkReport({hasColumnErrors, invalidCount, errors}, skipInvalidRows) {
   }
 }
 
-async function runImport(database, resource, bytes, options) {
-  const context = {database, clock: systemClock};
-  const report = await importRecords(context, resource, bytes, options);
-  if (report.isStored) {
-    await vacuumTable(database, resource);
-  }
-  return report;
-}
-
 async function importFile(resource, filePath, {json, ...options}) {
   const bytes = await readInputFile(filePath);
   const report = await runWithDatabase(database =>
-    runImport(database, resource, bytes, options),
+    importRecords({database, clock: systemClock}, resource, bytes, options),
   );
   if (json) {
     console.log(JSON.stringify(report, null, 2));
@@ -69,6 +60,9 @@ async function importFile(resource, filePath, {json, ...options}) {
     printReport(report);
   }
   checkReport(report, options.skipInvalidRows);
+  if (report.isStored) {
+    await runWithDatabase(database => vacuumTable(database, resource));
+  }
 }
 
 program

@@ -40,8 +40,9 @@ for (const [name, encoding] of [
   ['Deli', 'ascii'],
   ['Żabka Łąkowa', 'utf-8'],
   ['Żabka Łąkowa', 'utf-16'],
+  ['山田商店', 'utf-16'],
 ]) {
-  test(`a file in ${encoding} needs no encoding check`, async () => {
+  test(`"${name}" in ${encoding} needs no encoding check`, async () => {
     const file = encodeBuyers([name], encoding);
 
     const {encodingCheck} = await previewFile(admin, 'buyers', file);

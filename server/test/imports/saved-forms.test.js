@@ -30,6 +30,14 @@ const SAVED_FORMS = {
   'a UTF-8 byte order mark': `\ufeff${joinRows(ROWS)}`,
   'UTF-16LE': iconv.encode(joinRows(ROWS, '\t'), 'utf-16le', {addBOM: true}),
   'UTF-16BE': iconv.encode(joinRows(ROWS), 'utf-16be', {addBOM: true}),
+  'UTF-16LE without a byte order mark': iconv.encode(
+    joinRows(ROWS),
+    'utf-16le',
+  ),
+  'UTF-16BE without a byte order mark': iconv.encode(
+    joinRows(ROWS),
+    'utf-16be',
+  ),
   'Windows-1252': iconv.encode(
     joinRows(replacePrices('4,35 €', '£1250'), ';'),
     'windows-1252',
@@ -39,6 +47,8 @@ const SAVED_FORMS = {
   'CR line ends': joinRows(ROWS, ',', '\r'),
   'mixed line ends': joinRows(ROWS).replace('\n', '\r\n'),
   'a title above the header': `Price list, January, 2027\n\n${joinRows(ROWS, ';')}`,
+  'a title that starts like an image file': `BMW canteen\n${joinRows(ROWS)}`,
+  'a DOS end-of-file character': `${joinRows(ROWS)}\n\x1a`,
   'a sep= line': `sep=;\n${joinRows(ROWS, ';')}`,
   'empty rows': joinRows([
     [],

@@ -61,8 +61,8 @@ function parseRows(text, fields) {
 }
 
 /**
- * Reads the file as one sheet. Unless the file turned out to be Unicode,
- * `encodingCheck` lets the user confirm its encoding.
+ * Reads the file as one sheet. `encodingCheck` lets the user confirm an encoding
+ * that was assigned or, for want of Unicode, assumed.
  *
  * @returns {{sheets: {name: null, rows: object[]}[], encodingCheck: object | null}}
  */
