@@ -1,10 +1,14 @@
 import {LogController} from 'fastify';
 import pino from 'pino';
 
-/** Logs one line per request, where Fastify's default logs two. */
+/** Logs one line per request, answered or abandoned, where Fastify's default logs two. */
 class SingleLineLogController extends LogController {
-  incomingRequest(request) {
-    request.log.debug({req: request}, 'incoming request');
+  incomingRequest(request, reply) {
+    reply.raw.once('close', () => {
+      if (!reply.raw.writableFinished) {
+        request.log.info({req: request}, 'request aborted');
+      }
+    });
   }
 
   requestCompleted(error, request, reply) {

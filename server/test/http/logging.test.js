@@ -1,10 +1,15 @@
 import assert from 'node:assert/strict';
+import {once} from 'node:events';
+import http from 'node:http';
 import {test} from 'node:test';
+import sql from 'sql-template-tag';
 import {createLogRecorder} from '../support/create-log-recorder.js';
 import {startTestServer} from '../support/start-test-server.js';
+import {waitForBlockedQueries} from '../support/wait-for-blocked-queries.js';
+import {waitUntil} from '../support/wait-until.js';
 
 const log = createLogRecorder();
-const {admin} = await startTestServer(log.serverOptions);
+const {admin, database, server} = await startTestServer(log.serverOptions);
 
 test('a request is logged by its URL pattern', async () => {
   await admin.get(`/users/${admin.user.id}`);
@@ -13,6 +18,24 @@ test('a request is logged by its URL pattern', async () => {
     method: 'GET',
     url: '/users/:id',
   });
+});
+
+test('a request that the client abandons is logged', async () => {
+  const baseUrl = await server.listen({host: '127.0.0.1', port: 0});
+  const headers = {authorization: `Bearer ${admin.getAccessToken()}`};
+
+  await database.runTransaction(async transaction => {
+    await transaction.execute(sql`LOCK TABLE products`);
+    const request = http.get(`${baseUrl}/products`, {headers});
+    await waitForBlockedQueries(database, 1);
+    await once(request.destroy(), 'error');
+    await waitUntil(
+      () => log.findLastEntry('request aborted'),
+      'No entry was logged',
+    );
+  });
+
+  assert.equal(log.findLastEntry('request aborted').req.url, '/products');
 });
 
 for (const [description, sendRequest] of Object.entries({
