@@ -194,6 +194,9 @@ test('coordinates', async ({page, signIn, captureScreenshot}) => {
     'https://maps.apple.com/?ll=37.7842,-122.4581',
   );
   await captureScreenshot('buyers-coordinates');
+
+  await pressButton(page, 'Close');
+  await captureScreenshot('buyers-coordinates-discard');
 });
 
 test('offline', async ({

@@ -2,7 +2,8 @@ import {screen} from '@testing-library/react-native';
 import escapeRegExp from 'lodash/escapeRegExp';
 
 import {addUser, backend} from '../support/backend';
-import {pressButton} from '../support/interactions';
+import {openTab, pressButton} from '../support/interactions';
+import {launchAppAs} from '../support/launchApp';
 
 const BUYER_ROW_NAME = /, (Location set|No location|Waiting to send)$/;
 
@@ -30,6 +31,13 @@ export function listShownBuyerNames() {
 export async function openBuyer({name}) {
   await pressButton(new RegExp(`^${escapeRegExp(name)}, `));
   await screen.findByRole('heading', {name});
+}
+
+export async function launchAtBuyer(buyer, permissions = ['buyers.edit']) {
+  const phone = await launchAppAs(await addUser({permissions}));
+  await openTab('Buyers');
+  await openBuyer(buyer);
+  return phone;
 }
 
 /** Opens the capture sheet of Buyer Detail and delivers `fix` to it. */

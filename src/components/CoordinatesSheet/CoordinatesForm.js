@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {observer} from 'mobx-react-lite';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {Platform, StyleSheet, View} from 'react-native';
 
@@ -25,6 +25,7 @@ const DEGREES_KEYBOARD =
 export const CoordinatesForm = observer(function CoordinatesForm({
   isSaving,
   onSubmit,
+  onTypedInputChange,
 }) {
   const {isOffline} = useSession();
   const [pastedText, setPastedText] = useState('');
@@ -32,11 +33,17 @@ export const CoordinatesForm = observer(function CoordinatesForm({
     resolver: zodResolver(coordinatesSchema),
     defaultValues: {lat: '', lng: ''},
   });
-  const {data: location} = coordinatesSchema.safeParse(
-    useWatch({control: form.control}),
-  );
+  const fieldValues = useWatch({control: form.control});
+  const {data: location} = coordinatesSchema.safeParse(fieldValues);
   const hasPasteError =
     pastedText.trim() !== '' && !parseCoordinates(pastedText);
+  const hasTypedInput = [pastedText, fieldValues.lat, fieldValues.lng].some(
+    Boolean,
+  );
+
+  useEffect(() => {
+    onTypedInputChange(hasTypedInput);
+  }, [hasTypedInput, onTypedInputChange]);
 
   function fillFromPastedText(text) {
     setPastedText(text);

@@ -1,7 +1,9 @@
 import {strings} from '../../constants/strings';
+import {useSheetDiscardGuard} from '../../hooks/useSheetDiscardGuard';
 import {BottomSheet} from '../BottomSheet/BottomSheet';
 import {LocationMoveDialog} from '../LocationMoveDialog/LocationMoveDialog';
 import {useLocationMoveGuard} from '../LocationMoveDialog/useLocationMoveGuard';
+import {UnsavedChangesDialog} from '../UnsavedChangesDialog/UnsavedChangesDialog';
 import {CoordinatesForm} from './CoordinatesForm';
 
 const {title, subtitle} = strings.capture.coordinates;
@@ -27,16 +29,22 @@ export function CoordinatesSheet({
     savedLocation,
     onSave,
   );
+  const discardGuard = useSheetDiscardGuard(isVisible, onDismiss);
   return (
     <>
       <BottomSheet
         isVisible={isVisible}
-        onDismiss={onDismiss}
+        onDismiss={discardGuard.requestDismiss}
         title={title}
         subtitle={subtitle}>
-        <CoordinatesForm isSaving={isSaving} onSubmit={requestSave} />
+        <CoordinatesForm
+          isSaving={isSaving}
+          onSubmit={requestSave}
+          onTypedInputChange={discardGuard.setHasTypedInput}
+        />
       </BottomSheet>
       <LocationMoveDialog {...dialogProps} />
+      <UnsavedChangesDialog {...discardGuard.dialogProps} />
     </>
   );
 }

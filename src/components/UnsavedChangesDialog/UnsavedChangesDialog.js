@@ -3,7 +3,7 @@ import {ConfirmationDialog} from '../ConfirmationDialog/ConfirmationDialog';
 
 const {forms} = strings.common;
 
-/** Takes the result of `useUnsavedChangesGuard`. */
+/** Takes the result of `useUnsavedChangesGuard`, or the `dialogProps` of `useSheetDiscardGuard`. */
 export function UnsavedChangesDialog({isVisible, onDiscard, onCancel}) {
   return (
     <ConfirmationDialog

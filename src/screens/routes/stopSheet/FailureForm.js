@@ -28,7 +28,7 @@ export const FailureForm = observer(function FailureForm({
   submitLabel,
   isSaving,
   onSubmit,
-  onHasNoteChange,
+  onTypedInputChange,
 }) {
   const {isOffline} = useSession();
   const form = useForm({
@@ -42,8 +42,8 @@ export const FailureForm = observer(function FailureForm({
   const hasNote = Boolean(form.formState.dirtyFields.failureNote);
 
   useEffect(() => {
-    onHasNoteChange(hasNote);
-  }, [hasNote, onHasNoteChange]);
+    onTypedInputChange(hasNote);
+  }, [hasNote, onTypedInputChange]);
 
   return (
     <>

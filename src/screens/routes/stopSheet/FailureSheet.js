@@ -1,9 +1,8 @@
-import {useState} from 'react';
-
 import {BottomSheet} from '../../../components/BottomSheet/BottomSheet';
 import {SequenceMarker} from '../../../components/SequenceMarker/SequenceMarker';
 import {UnsavedChangesDialog} from '../../../components/UnsavedChangesDialog/UnsavedChangesDialog';
 import {strings} from '../../../constants/strings';
+import {useSheetDiscardGuard} from '../../../hooks/useSheetDiscardGuard';
 import {listRemainingStops} from '../../../models/routes/routeProgress';
 import {joinFacts} from '../../../utils/joinFacts';
 import {useStopActions} from '../useStopActions';
@@ -13,22 +12,16 @@ const {failure: text, orderNumbers, stop: stopText} = strings.routes;
 
 export function FailureSheet({store, route, stop, isVisible, onDismiss}) {
   const {recordFailure} = useStopActions(store, onDismiss);
-  const [hasNote, setHasNote] = useState(false);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const discardGuard = useSheetDiscardGuard(isVisible, onDismiss);
   const hasOtherStops = listRemainingStops(route).some(
     ({id}) => id !== stop.id,
   );
-
-  function discardInput() {
-    setIsConfirmingDiscard(false);
-    onDismiss();
-  }
 
   return (
     <>
       <BottomSheet
         isVisible={isVisible}
-        onDismiss={hasNote ? () => setIsConfirmingDiscard(true) : onDismiss}
+        onDismiss={discardGuard.requestDismiss}
         leading={<SequenceMarker number={stop.sequence} size={40} />}
         title={stopText.failed}
         subtitle={joinFacts(stop.buyer.name, orderNumbers(stop.orders))}>
@@ -37,14 +30,10 @@ export function FailureSheet({store, route, stop, isVisible, onDismiss}) {
           submitLabel={hasOtherStops ? text.saveAndContinue : text.save}
           isSaving={recordFailure.isRunning}
           onSubmit={failure => recordFailure.runAction(stop, failure)}
-          onHasNoteChange={setHasNote}
+          onTypedInputChange={discardGuard.setHasTypedInput}
         />
       </BottomSheet>
-      <UnsavedChangesDialog
-        isVisible={isConfirmingDiscard}
-        onDiscard={discardInput}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
+      <UnsavedChangesDialog {...discardGuard.dialogProps} />
     </>
   );
 }
