@@ -208,6 +208,11 @@ test('day plan', async ({page, captureScreenshot}) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Swap driver');
   await captureScreenshot('planner-day-swap');
+
+  await pressButton(page.getByRole('dialog'), /Marco Reyes/);
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Split the day again');
+  await captureScreenshot('planner-day-discard-edits');
 });
 
 test('day plan states', async ({page, captureScreenshot}) => {

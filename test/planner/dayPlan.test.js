@@ -13,6 +13,7 @@ import {
   openPlanner,
   openStop,
   savePlan,
+  toggleCheckbox,
 } from './plannerSteps';
 
 const FLEET_REQUEST = 'POST /routes/optimize-fleet';
@@ -153,4 +154,62 @@ test('a day that changed after a lost response is not created twice', async () =
 
   expect(routes).toHaveLength(2);
   expect(screen.getByText('Your first attempt went through')).toBeOnTheScreen();
+});
+
+describe('manual edits', () => {
+  /** Leaves Marco with 1 stop and Priya with 3. */
+  async function openEditedDayPlan() {
+    await openDayPlan();
+    await pressButton(/^Marco/);
+    await openStop(listShownStopNames()[0]);
+    await pressButton(/^Priya/);
+    await pressButton('Done');
+  }
+
+  async function saveStopCounts() {
+    const routes = await savePlan('Create 2 routes');
+    return routes.map(route => route.stopCount).sort();
+  }
+
+  test('splitting an unedited day again does not ask', async () => {
+    await openDayPlan();
+    const releaseResponse = backend.network.holdResponses(FLEET_REQUEST);
+
+    await pressButton('Split the day again');
+
+    expect(await screen.findByText('Planning the day…')).toBeOnTheScreen();
+    releaseResponse();
+  });
+
+  test('splitting again discards them after a confirmation', async () => {
+    await openEditedDayPlan();
+
+    await pressButton('Split the day again');
+    await pressButton('Discard changes');
+
+    expect(await saveStopCounts()).toEqual([2, 2]);
+  });
+
+  test('a declined change of Even workloads keeps them', async () => {
+    await openEditedDayPlan();
+    await pressButton('Back');
+
+    await pressControl('switch', 'Even workloads');
+    await pressButton('Keep my changes');
+    await pressButton('Next');
+
+    expect(await saveStopCounts()).toEqual([1, 3]);
+  });
+
+  test('another driver count applies after a confirmation', async () => {
+    await openEditedDayPlan();
+    await pressButton('Back');
+    await pressButton(/^Drivers, /);
+
+    await toggleCheckbox('Test Admin');
+    await pressButton('Discard changes');
+    await pressButton('Done');
+
+    expect(await screen.findByText('4 of 75 stops')).toBeOnTheScreen();
+  });
 });

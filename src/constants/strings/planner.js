@@ -144,6 +144,13 @@ export const planner = {
     notNeeded: 'Not needed:',
   },
 
+  manualEdits: {
+    title: 'Discard your route changes?',
+    message: 'Planning again undoes your stop moves and driver swaps.',
+    confirmLabel: 'Discard changes',
+    cancelLabel: 'Keep my changes',
+  },
+
   save: {
     create: count => (count > 1 ? `Create ${count} routes` : 'Create route'),
     edit: 'Save route',

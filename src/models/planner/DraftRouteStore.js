@@ -21,6 +21,8 @@ export const DraftRouteStore = types
       types.enumeration(['estimate', 'optimization']),
     ),
     isOptimized: false,
+    /** Whether `moveStop` changed the sequence since the last optimization. */
+    isReordered: false,
     /** While true, the route has no estimate, here and once it is saved. */
     optimizationFailed: false,
     /** The gain of the last optimization, if the distance before it was known. */
@@ -85,6 +87,7 @@ export const DraftRouteStore = types
         self.stops = estimate.orderedStopIds.map(id => stopsById[id]);
         self.estimate = estimate;
         self.isOptimized = true;
+        self.isReordered = false;
         self.optimizationFailed = false;
       },
 
@@ -108,9 +111,10 @@ export const DraftRouteStore = types
 
       moveStop(stopId, targetIndex) {
         const stop = self.stops.find(({id}) => id === stopId);
-        if (stop) {
+        if (stop && stop !== self.stops[targetIndex]) {
           const otherStops = self.stops.filter(other => other !== stop);
           self.setStops(otherStops.toSpliced(targetIndex, 0, stop));
+          self.isReordered = true;
         }
       },
 

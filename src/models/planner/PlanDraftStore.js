@@ -29,6 +29,8 @@ export const PlanDraftStore = types
     routes: types.array(DraftRouteStore),
     fleetSplit: types.optional(FleetSplitStore, {}),
     hasEvenWorkloads: true,
+    /** Whether a stop was transferred or drivers were swapped since the last split. */
+    hasReassignments: false,
     /** `{id, version, initialState}` of the route being edited. */
     editedRoute: types.frozen(null),
   })
@@ -69,6 +71,14 @@ export const PlanDraftStore = types
 
     get hasStopSequence() {
       return self.unassignedStops.length < self.selection.stops.length;
+    },
+
+    /** Whether resetting the routes would lose changes that the user made. */
+    get hasManualEdits() {
+      return (
+        self.hasStopSequence &&
+        (self.hasReassignments || self.routes.some(route => route.isReordered))
+      );
     },
 
     get outlierStops() {
@@ -120,6 +130,7 @@ export const PlanDraftStore = types
       // Assigning snapshots would reuse the old nodes, with their pending requests.
       self.routes.clear();
       self.routes.push(...drivers.map(driver => ({driver})));
+      self.hasReassignments = false;
     }
 
     return {
@@ -213,6 +224,7 @@ export const PlanDraftStore = types
           sourceRoute.stops.filter(({id}) => id !== stop.id),
         );
         targetRoute.setStops([...targetRoute.stops, stop]);
+        self.hasReassignments = true;
       },
 
       removeStop(stop) {
@@ -229,6 +241,7 @@ export const PlanDraftStore = types
         const firstDriver = firstRoute.driver;
         firstRoute.setDriver(secondRoute.driver);
         secondRoute.setDriver(firstDriver);
+        self.hasReassignments = true;
       },
     };
   });

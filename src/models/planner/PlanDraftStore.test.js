@@ -201,3 +201,52 @@ test.each([
     ]);
   },
 );
+
+describe('hasManualEdits', () => {
+  test.each([
+    {targetIndex: 0, expected: true},
+    {targetIndex: 2, expected: false},
+  ])(
+    'is $expected after the last of 3 stops moves to index $targetIndex',
+    ({targetIndex, expected}) => {
+      const {draft, route} = createRouteDraft();
+
+      route.moveStop('c', targetIndex);
+
+      expect(draft.hasManualEdits).toBe(expected);
+    },
+  );
+
+  test('is false once a reordered route is optimized', async () => {
+    const {draft, route, requests} = createRouteDraft();
+    route.moveStop('c', 0);
+
+    route.optimizeStops();
+    await resolveRequest(requests.at(-1), buildEstimate(['a', 'b', 'c']));
+
+    expect(draft.hasManualEdits).toBe(false);
+  });
+
+  function createSwappedDraft() {
+    const {draft, requests} = createDraft({
+      buyers: [buildBuyer('a')],
+      driverCount: 2,
+    });
+    draft.routes[0].setStops(draft.selection.stops);
+    draft.swapDrivers(...draft.routes);
+    return {draft, requests};
+  }
+
+  test('is true after a driver swap', () => {
+    expect(createSwappedDraft().draft.hasManualEdits).toBe(true);
+  });
+
+  test('is false after a new split', async () => {
+    const {draft, requests} = createSwappedDraft();
+
+    draft.splitDay();
+    await resolveRequest(requests.at(-1), {routes: [buildEstimate(['a'])]});
+
+    expect(draft.hasManualEdits).toBe(false);
+  });
+});

@@ -3,6 +3,7 @@ import sumBy from 'lodash/sumBy';
 import {observer} from 'mobx-react-lite';
 import {ScrollView, StyleSheet} from 'react-native';
 
+import {ConfirmationDialog} from '../../../components/ConfirmationDialog/ConfirmationDialog';
 import {ScreenContainer} from '../../../components/ScreenContainer/ScreenContainer';
 import {ThemedButton} from '../../../components/ThemedButton/ThemedButton';
 import {strings} from '../../../constants/strings';
@@ -14,6 +15,7 @@ import {OutlierBanner} from '../OutlierBanner';
 import {PLANNER_STEPS} from '../plannerSteps';
 import {PlanSaveFooter} from '../PlanSaveFooter';
 import {buildMapRoute} from '../routeAppearance';
+import {useManualEditsGuard} from '../useManualEditsGuard';
 import {DayNotices} from './DayNotices';
 import {DayRouteCard} from './DayRouteCard';
 
@@ -29,6 +31,7 @@ function sumDistancesM(routes) {
 export const DayPlanStep = observer(function DayPlanStep({draft, planSave}) {
   const navigation = useNavigation();
   const {isOffline} = useSession();
+  const {requestReset, dialogProps} = useManualEditsGuard(draft);
   const {routes, usedRoutes, selection} = draft;
   const usedRouteIndices = usedRoutes.map(route => routes.indexOf(route));
 
@@ -73,10 +76,11 @@ export const DayPlanStep = observer(function DayPlanStep({draft, planSave}) {
             icon="lightning-bolt"
             label={planner.day.splitAgain}
             isDisabled={isOffline || usedRoutes.length === 0}
-            onPress={() => draft.splitDay()}
+            onPress={() => requestReset(draft.splitDay)}
           />
         </ScrollView>
       </MapPanel>
+      <ConfirmationDialog {...dialogProps} />
     </ScreenContainer>
   );
 });

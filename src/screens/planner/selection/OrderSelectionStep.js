@@ -3,12 +3,14 @@ import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
 
+import {ConfirmationDialog} from '../../../components/ConfirmationDialog/ConfirmationDialog';
 import {DriverPickerSheet} from '../../../components/DriverPickerSheet/DriverPickerSheet';
 import {ScreenContainer} from '../../../components/ScreenContainer/ScreenContainer';
 import {strings} from '../../../constants/strings';
 import {FleetSplitSheet} from '../day/FleetSplitSheet';
 import {getPlannerTitle} from '../getPlannerTitle';
 import {PLANNER_STEPS} from '../plannerSteps';
+import {useManualEditsGuard} from '../useManualEditsGuard';
 import {OrderChecklist} from './OrderChecklist';
 import {PlanFields} from './PlanFields';
 import {SelectionFooter} from './SelectionFooter';
@@ -19,6 +21,7 @@ export const OrderSelectionStep = observer(function OrderSelectionStep({
 }) {
   const navigation = useNavigation();
   const [isChoosingDriver, setIsChoosingDriver] = useState(false);
+  const {requestReset, dialogProps} = useManualEditsGuard(draft);
 
   function openNextStep() {
     if (draft.isDayPlan) {
@@ -31,6 +34,14 @@ export const OrderSelectionStep = observer(function OrderSelectionStep({
   async function splitDay() {
     if (await draft.splitDay()) {
       openNextStep();
+    }
+  }
+
+  function changeDrivers(drivers) {
+    if (drivers.length === draft.drivers.length) {
+      draft.setDrivers(drivers);
+    } else {
+      requestReset(() => draft.setDrivers(drivers));
     }
   }
 
@@ -61,6 +72,9 @@ export const OrderSelectionStep = observer(function OrderSelectionStep({
           <PlanFields
             draft={draft}
             onDriverPress={() => setIsChoosingDriver(true)}
+            onEvenWorkloadsChange={isOn =>
+              requestReset(() => draft.setEvenWorkloads(isOn))
+            }
           />
         }
       />
@@ -68,10 +82,11 @@ export const OrderSelectionStep = observer(function OrderSelectionStep({
         isVisible={isChoosingDriver}
         onDismiss={() => setIsChoosingDriver(false)}
         selectedIds={draft.drivers.map(driver => driver.id)}
-        onChange={draft.setDrivers}
+        onChange={changeDrivers}
         isMultiple={!draft.editedRoute}
       />
       <FleetSplitSheet draft={draft} onRetry={splitDay} />
+      <ConfirmationDialog {...dialogProps} />
     </ScreenContainer>
   );
 });

@@ -13,7 +13,11 @@ import {formatCalendarDate} from '../../../utils/formatDates';
 const text = strings.planner.selection;
 
 /** The date, the drivers and, for several drivers, how to split the work. */
-export const PlanFields = observer(function PlanFields({draft, onDriverPress}) {
+export const PlanFields = observer(function PlanFields({
+  draft,
+  onDriverPress,
+  onEvenWorkloadsChange,
+}) {
   const {CalendarPicker} = useAdapters();
   const session = useSession();
   const [isChoosingDate, setIsChoosingDate] = useState(false);
@@ -54,7 +58,7 @@ export const PlanFields = observer(function PlanFields({draft, onDriverPress}) {
               hasEvenWorkloads ? text.evenWorkloadsOn : text.evenWorkloadsOff
             }
             isOn={hasEvenWorkloads}
-            onChange={draft.setEvenWorkloads}
+            onChange={onEvenWorkloadsChange}
           />
         </ListCard>
       )}
