@@ -196,6 +196,9 @@ test('new user', async ({page, signIn, captureScreenshot}) => {
   await signIn(ADMIN);
   await openUsers(page);
   await pressButton(page, 'Add user');
+  await page.getByText('View orders').scrollIntoViewIfNeeded();
+  await captureScreenshot('accounts-user-no-permissions');
+
   await fillField(page, 'Email', 'not an address');
   await pressButton(page, 'Create user');
   await captureScreenshot('accounts-user-errors');

@@ -36,6 +36,19 @@ describe('another user', () => {
     });
   });
 
+  test('a user without permissions gets a notice, and can still be saved', async () => {
+    const user = await addUser({permissions: ['buyers.view']});
+    await launchUserForm(user);
+    expect(screen.queryByText('No permissions are on')).toBeNull();
+
+    await pressControl('switch', 'View buyers');
+    await screen.findByText('No permissions are on');
+    await pressButton('Save user');
+
+    await screen.findByText('User saved');
+    expect(await getStoredUser(user)).toMatchObject({permissions: []});
+  });
+
   test("disabling a driver names the driver's open routes first", async () => {
     const driver = await addDriverWithRoute();
     await launchUserForm(driver);

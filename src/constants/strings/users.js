@@ -54,6 +54,9 @@ export const users = {
     presets: 'Presets',
     grantedCount: (count, total) => `${count} of ${total} on`,
     adminNote: 'Admins can use every feature.',
+    noneTitle: 'No permissions are on',
+    noneMessage:
+      'They won’t see any orders, routes, buyers or products. Choose a preset or turn on what they need.',
     adminOnly: 'Comes with the Admin role',
     labels: {
       'orders.view': 'View orders',

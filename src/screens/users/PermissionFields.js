@@ -91,6 +91,13 @@ export function PermissionFields({isAdmin, keys, onChange}) {
       ) : (
         <PresetChips keys={keys} onChange={onChange} />
       )}
+      {effectiveKeys.length === 0 && (
+        <AlertBanner
+          tone="warning"
+          title={text.noneTitle}
+          message={text.noneMessage}
+        />
+      )}
       {Object.entries(KEYS_BY_FEATURE).map(([featureName, featureKeys]) => (
         <ListCard key={featureName}>{featureKeys.map(renderSwitch)}</ListCard>
       ))}
