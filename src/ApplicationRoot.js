@@ -44,10 +44,11 @@ export const ApplicationRoot = observer(function ApplicationRoot({
         <SafeAreaBoundary>
           <PaperProvider theme={isDark ? darkTheme : lightTheme}>
             <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-            <ErrorBoundary FallbackComponent={RecoveryScreen}>
-              <RootNavigator />
-            </ErrorBoundary>
-            <ToastHost />
+            <ToastHost>
+              <ErrorBoundary FallbackComponent={RecoveryScreen}>
+                <RootNavigator />
+              </ErrorBoundary>
+            </ToastHost>
           </PaperProvider>
         </SafeAreaBoundary>
       </GestureHandlerRootView>

@@ -57,6 +57,15 @@ test('organization', async ({page, signIn, captureScreenshot}) => {
   await captureScreenshot('settings-organization-error');
 });
 
+test('toast', async ({page, signIn, captureScreenshot}) => {
+  await openSettings({page, signIn});
+  await pressButton(page, /^Organization/);
+  await fillField(page, 'Average speed', '35');
+  await pressButton(page, 'Save settings');
+  await waitForText(page, /saved$/);
+  await captureScreenshot('settings-saved-toast');
+});
+
 test('user with an unsent capture', async ({
   page,
   signIn,

@@ -8,23 +8,15 @@ const DURATION_WITH_ACTION_MS = 7000;
  * @param {'success' | 'error' | 'info'} [toast.type]
  * @param {string} toast.title
  * @param {string} [toast.message]
- * @param {number} [toast.bottomOffset] For a control that the default would cover.
  * @param {string} [toast.actionLabel]
  * @param {() => void} [toast.onAction]
  */
-export function showToast({
-  type = 'success',
-  title,
-  message,
-  bottomOffset,
-  ...action
-}) {
+export function showToast({type = 'success', title, message, ...action}) {
   Toast.show({
     type,
     text1: title,
     text2: message,
     visibilityTime: action.onAction ? DURATION_WITH_ACTION_MS : DURATION_MS,
-    bottomOffset,
     props: action,
   });
 }

@@ -1,6 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
 import {version} from '../../package.json';
+import {showToast} from '../../src/utils/showToast';
 import {addUser, backend, DEPOT} from '../support/backend';
 import {addBuyer, addOrder, addProduct} from '../support/fixtures';
 import {
@@ -218,5 +219,34 @@ describe('the organization form', () => {
     expect(
       await screen.findByText('Enter a whole number from 4 to 80'),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('a toast', () => {
+  const RAISED_STYLE = {marginBottom: 142};
+
+  async function showToastOnSettings() {
+    await openSettings();
+    await screen.findByRole('heading', {name: 'Settings'});
+    showToast({title: 'Saved'});
+    await screen.findByText('Saved');
+    return screen.getByTestId('toast');
+  }
+
+  test('is at the bottom of a screen without bottom controls', async () => {
+    expect(await showToastOnSettings()).not.toHaveStyle(RAISED_STYLE);
+  });
+
+  test.each([
+    {control: 'a tab bar', buttonName: 'Back'},
+    {control: 'a footer', buttonName: /^Organization/},
+    {control: 'a floating button', buttonName: /^Users/},
+    {control: 'a sheet', buttonName: /^Map app/},
+  ])('rises when $control appears', async ({buttonName}) => {
+    const toast = await showToastOnSettings();
+
+    await pressButton(buttonName);
+
+    await waitFor(() => expect(toast).toHaveStyle(RAISED_STYLE));
   });
 });

@@ -1,8 +1,10 @@
+import {useIsFocused} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {spacing} from '../../constants/theme';
 import {useAppTheme} from '../../hooks/useAppTheme';
+import {useToastClearance} from '../../hooks/useToastClearance';
 
 /**
  * The bar that holds a screen's main action, including the bottom inset.
@@ -17,6 +19,7 @@ export function ActionFooter({summary, layout = 'stacked', children}) {
   const {colors} = useAppTheme();
   const insets = useSafeAreaInsets();
   const isInline = layout === 'inline';
+  useToastClearance(useIsFocused());
 
   return (
     <View

@@ -1,7 +1,9 @@
+import {useIsFocused} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 
 import {radii, sizes, spacing} from '../../constants/theme';
 import {useAppTheme} from '../../hooks/useAppTheme';
+import {useToastClearance} from '../../hooks/useToastClearance';
 import {useUncoveredBottomInset} from '../../hooks/useUncoveredBottomInset';
 import {ThemedIcon} from '../ThemedIcon/ThemedIcon';
 import {ThemedText} from '../ThemedText/ThemedText';
@@ -25,6 +27,7 @@ export function FloatingActionButton({
   const {colors, shadows} = useAppTheme();
   const bottomInset = useUncoveredBottomInset();
   const contentColor = isDisabled ? 'onSurfaceVariant' : 'onPrimary';
+  useToastClearance(useIsFocused());
 
   return (
     <TouchTarget

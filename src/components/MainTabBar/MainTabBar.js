@@ -1,9 +1,11 @@
+import {useIsFocused} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import {radii, sizes, spacing} from '../../constants/theme';
 import {useAppTheme} from '../../hooks/useAppTheme';
 import {useSelectionTransition} from '../../hooks/useSelectionTransition';
+import {useToastClearance} from '../../hooks/useToastClearance';
 import {ThemedIcon} from '../ThemedIcon/ThemedIcon';
 import {ThemedText} from '../ThemedText/ThemedText';
 import {TouchTarget} from '../TouchTarget/TouchTarget';
@@ -51,6 +53,7 @@ export function MainTabBar({state, descriptors, navigation, insets}) {
   const transition = useSelectionTransition('left');
   const focusedRoute = state.routes[state.index];
   const tabWidthPercent = 100 / state.routes.length;
+  useToastClearance(useIsFocused());
 
   if (descriptors[focusedRoute.key].options.isTabBarHidden) {
     return null;

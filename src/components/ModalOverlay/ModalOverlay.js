@@ -10,6 +10,7 @@ import Animated, {
 
 import {motion} from '../../constants/theme';
 import {useAppTheme} from '../../hooks/useAppTheme';
+import {useToastClearance} from '../../hooks/useToastClearance';
 import {ScreenPortal} from './ScreenPortal';
 import {useOverlayStack} from './useOverlayStack';
 
@@ -80,6 +81,7 @@ function OverlayLayer({isVisible, isCovered, onDismiss, renderContent}) {
  */
 export function ModalOverlay({isVisible, onDismiss, renderContent}) {
   const {isCovered} = useOverlayStack(isVisible, onDismiss);
+  useToastClearance(isVisible);
   const [isMounted, setIsMounted] = useState(isVisible);
   if (isVisible && !isMounted) {
     setIsMounted(true);

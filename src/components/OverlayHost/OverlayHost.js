@@ -7,7 +7,7 @@ export const OverlayStackContext = createContext([[], () => {}]);
 
 /**
  * Draws sheets and dialogs above `children`, which it hides from screen readers
- * meanwhile. Place `ToastHost` after it, so that toasts stay on top.
+ * meanwhile. Place it inside `ToastHost`, so that toasts stay on top.
  */
 export function OverlayHost({children}) {
   const overlayStack = useState([]);

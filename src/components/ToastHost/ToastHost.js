@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -6,6 +6,7 @@ import Toast from 'react-native-toast-message';
 
 import {motion, sizes, spacing} from '../../constants/theme';
 import {useAppTheme} from '../../hooks/useAppTheme';
+import {BottomControlCountContext} from '../../hooks/useToastClearance';
 import {AlertBanner} from '../AlertBanner/AlertBanner';
 
 const TOAST_ICONS = {
@@ -14,7 +15,7 @@ const TOAST_ICONS = {
   info: 'information-outline',
 };
 
-function ToastMessage({type, isVisible, text1, text2, props, hide}) {
+function ToastMessage({type, isVisible, isRaised, text1, text2, props, hide}) {
   const {shadows} = useAppTheme();
   const announcement = [text1, text2].filter(Boolean).join('. ');
 
@@ -31,8 +32,13 @@ function ToastMessage({type, isVisible, text1, text2, props, hide}) {
 
   return (
     <View
+      testID="toast"
       aria-hidden={!isVisible}
-      style={[styles.toast, !isVisible && styles.hidden]}>
+      style={[
+        styles.toast,
+        isRaised && styles.raised,
+        !isVisible && styles.hidden,
+      ]}>
       <AlertBanner
         tone="inverse"
         icon={TOAST_ICONS[type]}
@@ -46,38 +52,41 @@ function ToastMessage({type, isVisible, text1, text2, props, hide}) {
   );
 }
 
-const renderToast = toast => <ToastMessage {...toast} />;
-const TOAST_CONFIG = {
-  success: renderToast,
-  error: renderToast,
-  info: renderToast,
-};
-
 /**
- * Shows `Toast.show({type, text1, text2, props: {actionLabel, onAction}})` above
- * the tab bar, the floating button and footers. Mount it once, after
- * `OverlayHost`.
+ * Shows the toasts of `showToast` over `children`, at the bottom of the window.
+ * They are raised while any control calls `useToastClearance`. The clearance is
+ * a margin because `Toast` fixes its `bottomOffset` when a toast is shown, which
+ * is often just before the screen changes.
  */
-export function ToastHost() {
+export function ToastHost({children}) {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const [bottomControlCount, setBottomControlCount] = useState(0);
+  const renderToast = toast => (
+    <ToastMessage {...toast} isRaised={bottomControlCount > 0} />
+  );
+
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={
-        insets.bottom + sizes.tabBar + sizes.floatingButtonClearance
-      }
-      animationConfig={{
-        type: 'timing',
-        duration: isMotionReduced ? 0 : motion.exitMs,
-      }}
-    />
+    <BottomControlCountContext value={setBottomControlCount}>
+      {children}
+      <Toast
+        config={{success: renderToast, error: renderToast, info: renderToast}}
+        position="bottom"
+        bottomOffset={insets.bottom + spacing.sm}
+        animationConfig={{
+          type: 'timing',
+          duration: isMotionReduced ? 0 : motion.exitMs,
+        }}
+      />
+    </BottomControlCountContext>
   );
 }
 
 const styles = StyleSheet.create({
   toast: {alignSelf: 'stretch', marginHorizontal: spacing.lg},
+  raised: {
+    marginBottom: sizes.tabBar + sizes.floatingButtonClearance - spacing.sm,
+  },
   hidden: {pointerEvents: 'none'},
   banner: {minHeight: sizes.control, justifyContent: 'center'},
 });

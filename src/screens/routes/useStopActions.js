@@ -1,8 +1,4 @@
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-
 import {strings} from '../../constants/strings';
-import {spacing} from '../../constants/theme';
-import {listRemainingStops} from '../../models/routes/routeProgress';
 import {showToast} from '../../utils/showToast';
 import {truncateText} from '../../utils/truncateText';
 import {useRouteWrite} from './useRouteWrite';
@@ -15,19 +11,15 @@ const {stop: stopText, toasts} = strings.routes;
  * @param {() => void} [onRecorded] Called once a delivery or a failure is stored.
  */
 export function useStopActions(store, onRecorded) {
-  const insets = useSafeAreaInsets();
   const undo = useRouteWrite(store, {
     sendRequest: (api, stop) => api.routes.undoStopOutcome(stop),
   });
 
-  function offerUndo(route, stop, type, formatTitle) {
-    const hasNextStop = listRemainingStops(route).length > 0;
+  function offerUndo(stop, type, formatTitle) {
     onRecorded?.();
     showToast({
       type,
       title: formatTitle(truncateText(stop.buyer.name)),
-      // At its default height, the toast would cover the next stop's buttons.
-      bottomOffset: hasNextStop ? insets.bottom + spacing.sm : undefined,
       actionLabel: stopText.undo,
       onAction: () => undo.runAction(stop),
     });
@@ -35,13 +27,12 @@ export function useStopActions(store, onRecorded) {
 
   const deliver = useRouteWrite(store, {
     sendRequest: (api, stop) => api.routes.deliverStop(stop),
-    onSuccess: (route, stop) =>
-      offerUndo(route, stop, 'success', toasts.delivered),
+    onSuccess: (_route, stop) => offerUndo(stop, 'success', toasts.delivered),
   });
   const recordFailure = useRouteWrite(store, {
     sendRequest: (api, stop, failure) =>
       api.routes.recordStopFailure(stop, failure),
-    onSuccess: (route, stop) => offerUndo(route, stop, 'info', toasts.failed),
+    onSuccess: (_route, stop) => offerUndo(stop, 'info', toasts.failed),
   });
 
   return {deliver, recordFailure, undo};
