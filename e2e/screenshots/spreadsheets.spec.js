@@ -11,6 +11,17 @@ import {stubResponses} from '../support/stubResponses';
 const LONG_NAME =
   'Abruzzo extra virgin olive oil from the hillside groves of the upper valley - early harvest - cold-pressed and unblended';
 
+/** Fictional shops: “Sklep Spożywczy Żuraw”, “Piekarnia Złoty Kłos” and “Delikatesy Pod Dębem”. */
+const WINDOWS_1250_FILE = Buffer.from(
+  [
+    'Shop name;Street;Town',
+    'Sklep Spo\xbfywczy \xafuraw;ul. D\xb3uga 12;Gda\xf1sk',
+    'Piekarnia Z\xb3oty K\xb3os;ul. \x8cl\xb9ska 4;\xa3\xf3d\x9f',
+    'Delikatesy Pod D\xeabem;ul. Le\x9cna 7;Pozna\xf1',
+  ].join('\n'),
+  'latin1',
+);
+
 async function openMenu({page, signIn}, tabName) {
   await signIn('dana.whitlock');
   await openTab(page, tabName);
@@ -85,6 +96,22 @@ test('buyer import', async ({
   await pressButton(page, /^Import \d+ buyers/);
   await waitForText(page, /buyers imported/);
   await captureScreenshot('spreadsheets-import-result');
+});
+
+test('encoding check', async ({page, signIn, device, captureScreenshot}) => {
+  await openMenu({page, signIn}, 'Buyers');
+  await pressButton(page, /^Import a file/);
+  await device.setNextFile('sklepy.csv', WINDOWS_1250_FILE);
+  await pressButton(page, 'Choose a file');
+  await waitForText(page, 'Read as Western European');
+  await captureScreenshot('spreadsheets-import-encoding');
+
+  await pressButton(page, 'Change how letters are read');
+  await captureScreenshot('spreadsheets-import-encoding-sheet');
+
+  await selectRadio(page, /^Central European/);
+  await waitForText(page, '“Łódź”');
+  await captureScreenshot('spreadsheets-import-encoding-corrected');
 });
 
 test('product import problems', async ({
