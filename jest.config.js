@@ -18,6 +18,9 @@ const sharedConfig = {
 module.exports = {
   // A screen test spends much of its time waiting for its server.
   maxWorkers: '100%',
+  // A worker's heap grows with each file. Above about 1.5 GB, the process takes
+  // longer to exit than the 500 ms after which Jest kills it and reports a leak.
+  workerIdleMemoryLimit: '512MB',
   testTimeout: 90000,
   projects: [
     {
