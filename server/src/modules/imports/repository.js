@@ -33,14 +33,16 @@ export function listRecordsAfter(executor, resource, lastId) {
     ORDER BY id LIMIT ${PAGE_SIZE}`);
 }
 
+function toRow(record) {
+  const row = {};
+  for (const key of Object.keys(record)) {
+    row[toSnakeCase(key)] = record[key];
+  }
+  return row;
+}
+
 function toRowsJson(records) {
-  return JSON.stringify(
-    records.map(record =>
-      Object.fromEntries(
-        Object.entries(record).map(([key, value]) => [toSnakeCase(key), value]),
-      ),
-    ),
-  );
+  return JSON.stringify(records.map(toRow));
 }
 
 // PostgreSQL folds the case of a few letters, such as İ, differently from JavaScript.
@@ -52,9 +54,14 @@ function executeWrite(transaction, resource, statement) {
   });
 }
 
-/** Merging entries into the search indexes in larger groups saves a third of a large import's time. */
+/**
+ * Merges entries into the search indexes in large groups, and leaves the last group
+ * to `vacuumTable`. Every search reads the pending lists meanwhile, which bounds their size.
+ */
 export function enlargePendingLists(transaction) {
-  return transaction.execute(sql`SET LOCAL gin_pending_list_limit = '2MB'`);
+  return transaction.execute(
+    sql`SET LOCAL gin_pending_list_limit = '8MB'; SET LOCAL work_mem = '32MB'`,
+  );
 }
 
 /**
