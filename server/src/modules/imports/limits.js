@@ -8,4 +8,4 @@ export const SPREADSHEET_LIMITS = Object.freeze({
 });
 
 /** Rows handled between two turns of the event loop, and rows per statement. */
-export const BATCH_SIZE = 500;
+export const BATCH_SIZE = 250;
