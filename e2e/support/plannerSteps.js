@@ -32,9 +32,23 @@ export async function listStopNames(page) {
   return labels.map(label => label.replace(STOP_ROW_NAME, ''));
 }
 
+/** Runs in the page. A row is positioned absolutely once the list has measured it. */
+function isInMeasuredRow(handle) {
+  let element = handle;
+  while (element?.offsetHeight < 2 * handle.offsetHeight) {
+    if (globalThis.getComputedStyle(element).position === 'absolute') {
+      return true;
+    }
+    element = element.parentElement;
+  }
+  return false;
+}
+
 /** Lifts the stop `name` by its handle and moves it by `offsetY`, without dropping it. */
 export async function liftStop(page, name, offsetY) {
   const handle = page.getByLabel(`Drag ${name}`, {exact: true});
+  // The sortable list ignores touches during the frames in which it measures its rows.
+  await expect.poll(() => handle.evaluate(isInMeasuredRow)).toBe(true);
   await handle.hover();
   const {x, y, width, height} = await handle.boundingBox();
   await page.mouse.down();
