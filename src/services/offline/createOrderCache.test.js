@@ -125,7 +125,7 @@ describe('applying a page of open orders', () => {
     expect(await cache.findOrder(second.id)).toBeNull();
   });
 
-  test('outlasts an older copy that arrives after it', async () => {
+  test('is not overwritten by a response that was requested before it', async () => {
     const cache = await createFilledCache([first]);
     const editedOrder = {...first, version: 2, totalCents: 2250};
 
@@ -137,7 +137,7 @@ describe('applying a page of open orders', () => {
     expect(await cache.findOrder(first.id)).toEqual(editedOrder);
   });
 
-  test('gives way to a copy that is requested after it', async () => {
+  test('is overwritten by a response that was requested after it', async () => {
     const cache = await createFilledCache([]);
     const editedOrder = {...first, version: 2, totalCents: 2250};
     await applyPage(cache, [first], [1]);

@@ -20,8 +20,8 @@ export async function lockFeedRow(transaction, tableName, id) {
 }
 
 function toChange(row) {
-  return row.deletedId
-    ? {json: JSON.stringify({id: row.deletedId, isDeleted: true})}
+  return row.isDeleted
+    ? {json: JSON.stringify({id: row.id, isDeleted: true})}
     : row;
 }
 
@@ -35,7 +35,7 @@ export async function listChanges(
   {cursor, limit},
 ) {
   const rows = await executor.queryRows(sql`
-    SELECT ${recordJson}, revision, CASE WHEN deleted_at IS NOT NULL THEN id END AS deleted_id
+    SELECT ${recordJson}, id, revision, deleted_at IS NOT NULL AS is_deleted
     FROM ${quoteIdentifier(tableName)}
     WHERE revision > ${cursor}
     ORDER BY revision

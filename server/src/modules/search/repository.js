@@ -37,7 +37,7 @@ function buildPageSelect(source, condition, limit) {
 function buildExactStatement(source, {q = '', cursor, limit}) {
   const searchText = q.trim();
   const nameRange = !cursor && buildNameRangeCondition(source, searchText);
-  // Planning such a page takes about as long as reading it.
+  // Planning a `nameRange` query takes about as long as executing it.
   if (nameRange) {
     return prepareStatement(buildPageSelect(source, nameRange, limit));
   }

@@ -12,7 +12,8 @@ const ENCODING_LABELS = {
   'Windows-1252': DEFAULT_CODE_PAGE,
 };
 
-// Without it, a title such as "BMW dealers" is taken for the signature of a bitmap.
+// Precedes the detector's input. Otherwise a title such as "BMW dealers" is
+// taken for the signature of a bitmap.
 const PADDING = Buffer.from('\n\n');
 
 function detectEncoding(bytes) {

@@ -61,8 +61,8 @@ function parseRows(text, fields) {
 }
 
 /**
- * Reads the file as one sheet. `encodingCheck` lets the user confirm an encoding
- * that was assigned or, for want of Unicode, assumed.
+ * Reads the file as one sheet. `encodingCheck` is set when `assignedEncoding`
+ * or DEFAULT_CODE_PAGE decoded non-ASCII text, so that the user can confirm it.
  *
  * @returns {{sheets: {name: null, rows: object[]}[], encodingCheck: object | null}}
  */
