@@ -1,6 +1,5 @@
 import {createValidationError} from '../../errors.js';
 import {lockChangeFeed} from '../change-feeds/repository.js';
-import {splitIntoBatches} from './batches.js';
 import {buildReport} from './build-report.js';
 import {BUYER_RULES} from './buyer-rules.js';
 import {RESOURCE_FIELDS} from './fields.js';
@@ -8,11 +7,7 @@ import {listColumnProblems} from './list-column-problems.js';
 import {planImport} from './plan-import.js';
 import {PRODUCT_RULES} from './product-rules.js';
 import {readTable} from './read-table.js';
-import {
-  enlargePendingLists,
-  insertRecords,
-  updateRecords,
-} from './repository.js';
+import {storePlan} from './store-plan.js';
 
 const RESOURCE_RULES = {buyers: BUYER_RULES, products: PRODUCT_RULES};
 
@@ -26,21 +21,6 @@ function parseColumnFields(columnFields, fields) {
   return fieldKeys;
 }
 
-async function storePlan(transaction, resource, plan, createdBy) {
-  await enlargePendingLists(transaction);
-  for (const rows of splitIntoBatches(plan.updated)) {
-    const changes = rows.map(row => ({
-      id: row.record.id,
-      ...plan.buildChanges(row),
-    }));
-    await updateRecords(transaction, resource, changes);
-  }
-  for (const rows of splitIntoBatches(plan.created)) {
-    const records = rows.map(plan.buildChanges);
-    await insertRecords(transaction, resource, records, createdBy);
-  }
-}
-
 function runImport(database, task, skipInvalidRows) {
   return database.runTransaction(async transaction => {
     // Every write takes this lock, so the records cannot change under the plan.
@@ -49,7 +29,7 @@ function runImport(database, task, skipInvalidRows) {
     if (plan.invalid.length > 0 && !skipInvalidRows) {
       return {plan: {...plan, created: [], updated: []}, isStored: false};
     }
-    await storePlan(transaction, task.resource, plan, task.origin.userId);
+    await storePlan(transaction, task.resource, plan);
     return {plan, isStored: true};
   });
 }

@@ -9,7 +9,8 @@ const PAGE_SIZE = 500;
 export const BUYER_COLUMNS = sql`buyer_code, name, address, city, contact_name, phone, notes, lat, lng`;
 export const PRODUCT_COLUMNS = sql`product_code, name, unit, price_cents`;
 
-// An import writes neither `active` nor `deleted_at`.
+// An import writes neither `active` nor `deleted_at`. It also omits `created_by`,
+// which only scopes idempotency keys, and would cost a foreign key check per row.
 const TABLES = {
   buyers: {
     readColumns: sql`${BUYER_COLUMNS}, location_accuracy_m IS NOT NULL AS is_captured`,
@@ -46,7 +47,7 @@ function toRowsJson(records) {
 }
 
 // PostgreSQL folds the case of a few letters, such as İ, differently from JavaScript.
-function executeWrite(transaction, resource, statement) {
+export function executeWrite(transaction, resource, statement) {
   return transaction.execute(statement).catch(error => {
     throw isUniqueViolation(error, TABLES[resource].codeIndexName)
       ? new ApiError(409, 'code_in_use', 'Two codes differ only in letter case')
@@ -60,7 +61,7 @@ function executeWrite(transaction, resource, statement) {
  */
 export function enlargePendingLists(transaction) {
   return transaction.execute(
-    sql`SET LOCAL gin_pending_list_limit = '8MB'; SET LOCAL work_mem = '32MB'`,
+    sql`SET LOCAL gin_pending_list_limit = '3MB'; SET LOCAL work_mem = '32MB'`,
   );
 }
 
@@ -74,29 +75,20 @@ export function vacuumTable(database, resource) {
   );
 }
 
-export function insertRecords(transaction, resource, records, createdBy) {
+export function buildInsert(resource, records) {
   const table = quoteIdentifier(resource);
   const columns = TABLES[resource].writtenColumns;
-  return executeWrite(
-    transaction,
-    resource,
-    sql`
-      INSERT INTO ${table} (${columns}, created_by)
-      SELECT ${columns}, ${createdBy}::uuid
-      FROM json_populate_recordset(NULL::${table}, ${toRowsJson(records)})`,
-  );
+  return sql`
+    INSERT INTO ${table} (${columns}) SELECT ${columns}
+    FROM json_populate_recordset(NULL::${table}, ${toRowsJson(records)})`;
 }
 
 /** Each of `changes` has an `id`. A column that it omits keeps its value. */
-export function updateRecords(transaction, resource, changes) {
+export function buildUpdate(resource, changes) {
   const columns = TABLES[resource].writtenColumns;
-  return executeWrite(
-    transaction,
-    resource,
-    sql`
-      UPDATE ${quoteIdentifier(resource)} AS stored
-      SET (${columns}) = (SELECT ${columns} FROM json_populate_record(stored, change))
-      FROM json_array_elements(${toRowsJson(changes)}) AS change
-      WHERE stored.id = (change ->> 'id')::uuid`,
-  );
+  return sql`
+    UPDATE ${quoteIdentifier(resource)} AS stored
+    SET (${columns}) = (SELECT ${columns} FROM json_populate_record(stored, change))
+    FROM json_array_elements(${toRowsJson(changes)}) AS change
+    WHERE stored.id = (change ->> 'id')::uuid`;
 }
