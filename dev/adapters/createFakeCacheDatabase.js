@@ -86,6 +86,7 @@ export function createFakeCacheDatabase({sqlJs, storage}) {
         selectRows(getDatabase(), sql, params),
       getFirstAsync: async (sql, params) =>
         selectRows(getDatabase(), sql, params)[0] ?? null,
+      isInTransactionAsync: async () => isInTransaction(getDatabase()),
       async closeAsync() {
         isClosed = true;
       },

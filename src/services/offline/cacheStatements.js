@@ -1,3 +1,6 @@
+import chunk from 'lodash/chunk';
+import isPlainObject from 'lodash/isPlainObject';
+
 import {
   normalizeSearchText,
   splitSearchWords,
@@ -8,23 +11,43 @@ import {
 
 const SHORT_QUERY_PATTERN = /^[\p{L}\p{N}]{1,2}$/u;
 
+// SQLite binds at most 32,766 values to a statement.
+const STATEMENT_ROW_COUNT = 500;
+
+const toParam = value => (isPlainObject(value) ? JSON.stringify(value) : value);
+
 /**
- * Inserts or updates `rows`, which are objects keyed by column, in one statement.
- * A null column keeps its stored value, so a list row never erases a full record.
+ * Inserts `rows`, which are objects keyed by column; an object is stored as JSON.
+ * An error rolls back the whole transaction, so with OR FAIL SQLite need not copy
+ * each page that a statement changes.
  */
-export async function upsertRows(connection, tableName, rows) {
-  if (rows.length === 0) {
-    return;
+export async function insertRows(
+  connection,
+  tableName,
+  rows,
+  conflictSql = '',
+) {
+  for (const batch of chunk(rows, STATEMENT_ROW_COUNT)) {
+    const columns = Object.keys(batch[0]);
+    const placeholders = `(${columns.map(() => '?')})`;
+    await connection.runAsync(
+      `INSERT OR FAIL INTO ${tableName} (${columns})
+       VALUES ${batch.map(() => placeholders)} ${conflictSql}`,
+      batch.flatMap(Object.values).map(toParam),
+    );
   }
-  const columns = Object.keys(rows[0]);
-  const values = columns.map((column, index) => `value ->> ${index}`);
-  const assignments = columns.map(
+}
+
+/** A null column keeps its stored value, so a list row never erases a full record. */
+export function upsertRows(connection, tableName, rows) {
+  const assignments = Object.keys(rows[0] ?? {}).map(
     column => `${column} = coalesce(excluded.${column}, ${column})`,
   );
-  await connection.runAsync(
-    `INSERT INTO ${tableName} (${columns}) SELECT ${values} FROM json_each(?) WHERE true
-     ON CONFLICT DO UPDATE SET ${assignments}`,
-    [JSON.stringify(rows.map(Object.values))],
+  return insertRows(
+    connection,
+    tableName,
+    rows,
+    `ON CONFLICT DO UPDATE SET ${assignments}`,
   );
 }
 

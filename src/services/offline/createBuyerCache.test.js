@@ -89,6 +89,14 @@ test('a latitude of 0 is a location, and null is none', async () => {
   });
 });
 
+test('a page with more values than one statement can bind is stored whole', async () => {
+  await applyChanges(
+    Array.from({length: 6000}, (_, index) => buildBuyer(`Deli ${index}`)),
+  );
+
+  expect(await cache.buyers.countBuyers()).toMatchObject({allCount: 6000});
+});
+
 test('a removed phone number no longer matches', async () => {
   await applyChanges([buildBuyer('Deli', {phone: '555-0142'})]);
 

@@ -8,11 +8,23 @@ const DAMAGED_FILE_MESSAGE = /malformed|not a database|no such table/i;
 const CONNECTION_SETTINGS =
   'PRAGMA secure_delete = ON; PRAGMA cache_size = -16000';
 
-async function runInTransaction(connection, operation) {
-  await connection.execAsync('BEGIN');
+/**
+ * With `isCommitDeferred`, the transaction stays open. Reads see its changes, and
+ * the next write commits or rolls them back together with its own.
+ */
+async function runInTransaction(
+  connection,
+  operation,
+  {isCommitDeferred} = {},
+) {
+  if (!(await connection.isInTransactionAsync())) {
+    await connection.execAsync('BEGIN');
+  }
   try {
     const result = await operation(connection);
-    await connection.execAsync('COMMIT');
+    if (!isCommitDeferred) {
+      await connection.execAsync('COMMIT');
+    }
     return result;
   } catch (error) {
     // SQLite rolls back by itself after some errors; ROLLBACK then fails.
@@ -36,8 +48,8 @@ async function applyMigrations(connection, migrations) {
 }
 
 /**
- * One SQLite file behind one connection. Operations run one at a time, so no
- * statement joins another's transaction. A damaged file is replaced by an empty one.
+ * One SQLite file behind one connection. Operations run one at a time, so their
+ * statements never interleave. A damaged file is replaced by an empty one.
  *
  * @param {object} options
  * @param {object} options.cacheDatabase The adapter.
@@ -63,6 +75,8 @@ export function createLocalDatabase({cacheDatabase, name, migrations}) {
   async function deleteFile() {
     // Opening creates a missing file, which the adapter could not delete.
     connection ??= await cacheDatabase.openDatabase(name);
+    // Only a write removes the journal of a killed process, which holds records too.
+    await connection.execAsync('PRAGMA application_id = 0').catch(noop);
     await connection.closeAsync();
     connection = null;
     isMigrated = false;
@@ -84,15 +98,19 @@ export function createLocalDatabase({cacheDatabase, name, migrations}) {
     });
   }
 
+  function runTransaction(operation, options) {
+    return runOperation(open => runInTransaction(open, operation, options));
+  }
+
   return {
     queryRows: (sql, params = []) =>
       runOperation(open => open.getAllAsync(sql, params)),
     queryRow: (sql, params = []) =>
       runOperation(open => open.getFirstAsync(sql, params)),
     execute: (sql, params = []) =>
-      runOperation(open => open.runAsync(sql, params)),
-    runTransaction: operation =>
-      runOperation(open => runInTransaction(open, operation)),
+      runTransaction(open => open.runAsync(sql, params)),
+    runTransaction,
+    commitDeferredChanges: () => runTransaction(noop),
     deleteAll: () => enqueueTask(deleteFile),
     setRebuildListener(listener) {
       onRebuilt = listener;

@@ -55,6 +55,53 @@ test('a failed transaction does not roll back a concurrent write', async () => {
   expect(await listNotes(database)).toEqual([{text: 'kept'}]);
 });
 
+describe('a deferred commit', () => {
+  let storage;
+  let database;
+
+  async function listNotesAfterRestart() {
+    cacheDatabase = createFakeCacheDatabase({
+      sqlJs: await sqlJsLoading,
+      storage,
+    });
+    return listNotes(openDatabase());
+  }
+
+  beforeEach(async () => {
+    storage = new Map();
+    cacheDatabase = createFakeCacheDatabase({
+      sqlJs: await sqlJsLoading,
+      storage,
+    });
+    database = openDatabase();
+    await database.runTransaction(
+      connection =>
+        connection.runAsync("INSERT INTO notes VALUES ('deferred')", []),
+      {isCommitDeferred: true},
+    );
+  });
+
+  test('shows its changes to a read, which does not commit them', async () => {
+    expect(await listNotes(database)).toEqual([{text: 'deferred'}]);
+    expect(await listNotesAfterRestart()).toEqual([]);
+  });
+
+  test('does not delay the commit of the next write', async () => {
+    await insertNote(database);
+
+    expect(await listNotesAfterRestart()).toEqual([
+      {text: 'deferred'},
+      {text: 'kept'},
+    ]);
+  });
+
+  test('does not outlast deleting the file', async () => {
+    await database.deleteAll();
+
+    expect(await listNotes(database)).toEqual([]);
+  });
+});
+
 test('a damaged file is replaced by an empty one, and the listener is told', async () => {
   const database = openDatabase();
   const onRebuilt = jest.fn();

@@ -17,18 +17,34 @@ const VIEW_PERMISSIONS = {
   buyers: PERMISSIONS.buyersView,
 };
 
-/** Each page is stored while the next one downloads. */
-async function pullPages(fetchPage, feedTable) {
+const isPowerOfTwo = number => Number.isInteger(Math.log2(number));
+
+/**
+ * Each page is stored while the next one downloads. A commit rewrites most of a
+ * table's indexes, so only pages 1, 2, 4, 8 and so on, and the last, are committed.
+ * The cost then stays linear, and a killed app downloads at most half again.
+ */
+async function storePages(fetchPage, feedTable) {
   let cursor = await feedTable.readCursor();
   let page = await fetchPage(cursor);
-  while (page) {
+  for (let pageNumber = 1; page; pageNumber += 1) {
+    const isCommitDeferred = page.hasMore && !isPowerOfTwo(pageNumber);
     const [isApplied, nextPage] = await Promise.all([
-      feedTable.applyChanges(cursor, page),
+      feedTable.applyChanges(cursor, page, {isCommitDeferred}),
       page.hasMore && fetchPage(page.nextCursor),
     ]);
-    // A table that was cleared meanwhile starts again.
+    // A table that was cleared or rolled back meanwhile continues at its cursor.
     cursor = isApplied ? page.nextCursor : await feedTable.readCursor();
     page = isApplied ? nextPage : await fetchPage(cursor);
+  }
+}
+
+async function pullPages(fetchPage, feedTable) {
+  try {
+    await storePages(fetchPage, feedTable);
+  } catch (error) {
+    await feedTable.commitDeferredChanges();
+    throw error;
   }
 }
 

@@ -4,14 +4,42 @@ import {createFakeCacheDatabase} from '../../../dev/adapters/createFakeCacheData
 import {createCache} from './createCache';
 import {createPullers} from './createPullers';
 
+let storage;
 let cache;
 
+/** Another call is an app restart: it sees only what was committed. */
+async function openCache() {
+  return createCache(
+    createFakeCacheDatabase({sqlJs: await initSqlJs(), storage}),
+  );
+}
+
 beforeEach(async () => {
-  cache = createCache(createFakeCacheDatabase({sqlJs: await initSqlJs()}));
+  storage = new Map();
+  cache = await openCache();
 });
 
 function buildPage(name, nextCursor, hasMore) {
   return {items: [{id: name, name, lat: null}], nextCursor, hasMore};
+}
+
+/** Serves one buyer a page. `onRequest(pageNumber)` runs before each response. */
+function createFeed(pageCount, onRequest) {
+  return async ({cursor = '0'}) => {
+    const pageNumber = Number(cursor) + 1;
+    await onRequest?.(pageNumber);
+    return buildPage(
+      `Buyer ${pageNumber}`,
+      String(pageNumber),
+      pageNumber < pageCount,
+    );
+  };
+}
+
+async function readCommittedState() {
+  const {buyers} = await openCache();
+  const {allCount} = await buyers.countBuyers();
+  return {cursor: await buyers.readCursor(), allCount};
 }
 
 function listRequestedCursors(listChanges) {
@@ -35,6 +63,53 @@ test('an interrupted feed resumes after its last stored page', async () => {
 
   expect(listRequestedCursors(listChanges)).toEqual([undefined, '1', '1']);
   expect(await cache.buyers.countBuyers()).toMatchObject({allCount: 2});
+});
+
+test('a finished feed is committed whole', async () => {
+  await createBuyerPuller(createFeed(7))();
+
+  expect(await readCommittedState()).toEqual({cursor: '7', allCount: 7});
+});
+
+test('a failed request commits the pages before it', async () => {
+  const listChanges = createFeed(9, pageNumber => {
+    if (pageNumber === 8) {
+      throw new Error('No response');
+    }
+  });
+
+  await expect(createBuyerPuller(listChanges)()).rejects.toThrow('No response');
+
+  expect(await readCommittedState()).toEqual({cursor: '7', allCount: 7});
+});
+
+test('an app that is killed on page 7 keeps four pages and their cursor', async () => {
+  let committedState;
+  const listChanges = createFeed(7, async pageNumber => {
+    if (pageNumber === 7) {
+      committedState = await readCommittedState();
+    }
+  });
+
+  await createBuyerPuller(listChanges)();
+
+  expect(committedState).toEqual({cursor: '4', allCount: 4});
+});
+
+test('pages that another write rolls back are downloaded again', async () => {
+  let hasWriteFailed = false;
+  const listChanges = createFeed(5, async pageNumber => {
+    if (pageNumber === 4 && !hasWriteFailed) {
+      hasWriteFailed = true;
+      await expect(cache.writeValue('key', undefined)).rejects.toThrow(
+        'NOT NULL',
+      );
+    }
+  });
+
+  await createBuyerPuller(listChanges)();
+
+  expect(await readCommittedState()).toEqual({cursor: '5', allCount: 5});
 });
 
 test('a feed whose table is cleared during a request starts again', async () => {
