@@ -1,4 +1,5 @@
 import {createHash} from 'node:crypto';
+import stringifySorted from 'safe-stable-stringify';
 import {Type} from 'typebox';
 
 export const IdempotencyHeaders = Type.Object({
@@ -12,7 +13,7 @@ export const IdempotencyHeaders = Type.Object({
 });
 
 function hashBody(body) {
-  return createHash('sha256').update(JSON.stringify(body)).digest('base64url');
+  return createHash('sha256').update(stringifySorted(body)).digest('base64url');
 }
 
 /** Returns the columns that tie a created row to the request that created it. */

@@ -75,6 +75,16 @@ test('a retry succeeds after its product was deactivated', async () => {
   assert.equal((await admin.post('/orders', body, headers)).status, 201);
 });
 
+test('a retry with its keys in another order returns the same order', async () => {
+  const {buyerId, lines} = await buildBody();
+  const headers = {'idempotency-key': randomUUID()};
+  const {body: order} = await admin.post('/orders', {buyerId, lines}, headers);
+
+  const {body} = await admin.post('/orders', {lines, buyerId}, headers);
+
+  assert.equal(body.id, order.id);
+});
+
 test('a retry with a changed body names the order to edit', async () => {
   const body = await buildBody();
   const headers = {'idempotency-key': randomUUID()};
