@@ -11,15 +11,15 @@ import {
 
 const SHORT_QUERY_PATTERN = /^[\p{L}\p{N}]{1,2}$/u;
 
-// SQLite binds at most 32,766 values to a statement.
-const STATEMENT_ROW_COUNT = 500;
+// Well within SQLite's limit of 32,766 bound values.
+const MAX_ROWS_PER_STATEMENT = 500;
 
 const toParam = value => (isPlainObject(value) ? JSON.stringify(value) : value);
 
 /**
  * Inserts `rows`, which are objects keyed by column; an object is stored as JSON.
- * An error rolls back the whole transaction, so with OR FAIL SQLite need not copy
- * each page that a statement changes.
+ * OR FAIL saves SQLite a statement journal, but keeps the rows before an error, so
+ * call it in `runTransaction`, which rolls them back.
  */
 export async function insertRows(
   connection,
@@ -27,7 +27,7 @@ export async function insertRows(
   rows,
   conflictSql = '',
 ) {
-  for (const batch of chunk(rows, STATEMENT_ROW_COUNT)) {
+  for (const batch of chunk(rows, MAX_ROWS_PER_STATEMENT)) {
     const columns = Object.keys(batch[0]);
     const placeholders = `(${columns.map(() => '?')})`;
     await connection.runAsync(

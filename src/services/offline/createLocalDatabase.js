@@ -75,7 +75,7 @@ export function createLocalDatabase({cacheDatabase, name, migrations}) {
   async function deleteFile() {
     // Opening creates a missing file, which the adapter could not delete.
     connection ??= await cacheDatabase.openDatabase(name);
-    // Only a write removes the journal of a killed process, which holds records too.
+    // This dummy write removes any journal of a killed process, which holds records too.
     await connection.execAsync('PRAGMA application_id = 0').catch(noop);
     await connection.closeAsync();
     connection = null;
@@ -110,7 +110,8 @@ export function createLocalDatabase({cacheDatabase, name, migrations}) {
     execute: (sql, params = []) =>
       runTransaction(open => open.runAsync(sql, params)),
     runTransaction,
-    commitDeferredChanges: () => runTransaction(noop),
+    commitDeferredChanges: () =>
+      enqueueTask(() => connection && runInTransaction(connection, noop)),
     deleteAll: () => enqueueTask(deleteFile),
     setRebuildListener(listener) {
       onRebuilt = listener;

@@ -1,4 +1,5 @@
 import mapValues from 'lodash/mapValues';
+import noop from 'lodash/noop';
 
 import {PERMISSIONS} from '../../constants/permissions';
 import {addCalendarDays} from '../../utils/calendarDates';
@@ -22,12 +23,13 @@ const isPowerOfTwo = number => Number.isInteger(Math.log2(number));
 /**
  * Each page is stored while the next one downloads. A commit rewrites most of a
  * table's indexes, so only pages 1, 2, 4, 8 and so on, and the last, are committed.
- * The cost then stays linear, and a killed app downloads at most half again.
+ * The cost then stays linear, and a killed app loses at most half of the pages.
  */
 async function storePages(fetchPage, feedTable) {
   let cursor = await feedTable.readCursor();
   let page = await fetchPage(cursor);
-  for (let pageNumber = 1; page; pageNumber += 1) {
+  let pageNumber = 1;
+  while (page) {
     const isCommitDeferred = page.hasMore && !isPowerOfTwo(pageNumber);
     const [isApplied, nextPage] = await Promise.all([
       feedTable.applyChanges(cursor, page, {isCommitDeferred}),
@@ -36,6 +38,7 @@ async function storePages(fetchPage, feedTable) {
     // A table that was cleared or rolled back meanwhile continues at its cursor.
     cursor = isApplied ? page.nextCursor : await feedTable.readCursor();
     page = isApplied ? nextPage : await fetchPage(cursor);
+    pageNumber = isApplied ? pageNumber + 1 : 1;
   }
 }
 
@@ -43,7 +46,8 @@ async function pullPages(fetchPage, feedTable) {
   try {
     await storePages(fetchPage, feedTable);
   } catch (error) {
-    await feedTable.commitDeferredChanges();
+    // If this fails too, the next pull downloads those pages again.
+    await feedTable.commitDeferredChanges().catch(noop);
     throw error;
   }
 }

@@ -96,20 +96,32 @@ test('an app that is killed on page 7 keeps four pages and their cursor', async 
   expect(committedState).toEqual({cursor: '4', allCount: 4});
 });
 
-test('pages that another write rolls back are downloaded again', async () => {
-  let hasWriteFailed = false;
-  const listChanges = createFeed(5, async pageNumber => {
-    if (pageNumber === 4 && !hasWriteFailed) {
-      hasWriteFailed = true;
-      await expect(cache.writeValue('key', undefined)).rejects.toThrow(
-        'NOT NULL',
-      );
-    }
+test('a feed finishes although failing writes roll back its uncommitted pages', async () => {
+  const requestedPageNumbers = [];
+  const listChanges = createFeed(6, async pageNumber => {
+    requestedPageNumbers.push(pageNumber);
+    await expect(cache.writeValue('key', undefined)).rejects.toThrow(
+      'NOT NULL',
+    );
   });
 
   await createBuyerPuller(listChanges)();
 
-  expect(await readCommittedState()).toEqual({cursor: '5', allCount: 5});
+  expect(requestedPageNumbers).toEqual([1, 2, 3, 4, 5, 3, 4, 5, 6, 5, 6]);
+  expect(await readCommittedState()).toEqual({cursor: '6', allCount: 6});
+});
+
+test('a request that fails after sign-out does not recreate the file', async () => {
+  const listChanges = createFeed(9, async pageNumber => {
+    if (pageNumber === 4) {
+      await cache.deleteAll();
+      throw new Error('Signed out');
+    }
+  });
+
+  await expect(createBuyerPuller(listChanges)()).rejects.toThrow('Signed out');
+
+  expect([...storage.keys()]).toEqual([]);
 });
 
 test('a feed whose table is cleared during a request starts again', async () => {
