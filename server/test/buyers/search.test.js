@@ -59,6 +59,7 @@ for (const [description, q, expectedNames] of [
   ['transposed final letters', 'zabak', ['Żabka']],
   ['a typo beside a correct word', 'millbrook markte', ['Rodríguez Market']],
   ['an unrelated word beside a correct word', 'xylophone market', []],
+  ['a typo in a word with an apostrophe', "o'brein", ['O’Brien Grocers']],
   ['a wrong digit in a customer number', 'kd-0232', []],
 ]) {
   test(`search handles ${description}: ${q}`, async () => {

@@ -6,6 +6,8 @@ import {BuyerOption} from './schemas.js';
 
 const SUMMARY_COLUMNS = sql`id, name, address, city, buyer_code`;
 const OPTION_JSON = buildRecordJson(BuyerOption, SUMMARY_COLUMNS);
+// The whole predicate of buyers_without_location, so that a typo search can use it.
+const NEEDS_LOCATION = sql`deleted_at IS NULL AND lat IS NULL`;
 const MIN_NAME_SIMILARITY = 0.5;
 const MAX_SIMILAR_BUYER_COUNT = 3;
 
@@ -16,7 +18,7 @@ export function searchBuyers(database, {needsLocation, ...query}) {
     phoneColumn: sql`phone_digits`,
     hasPrefixSearch: true,
     codeColumn: sql`buyer_code`,
-    filter: needsLocation ? sql`lat IS NULL` : sql`true`,
+    filter: needsLocation ? NEEDS_LOCATION : sql`true`,
   };
   return searchRecords(database, source, query);
 }

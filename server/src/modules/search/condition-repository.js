@@ -5,8 +5,8 @@ import {FIELD_LIMITS} from '../../field-limits.js';
 const SHORT_QUERY_PATTERN = /^[\p{L}\p{N}]{1,2}$/u;
 const PHONE_NUMBER_PATTERN = /^[\d\s()+./-]+$/;
 const MIN_PHONE_DIGIT_COUNT = 3;
-// Codes and numbers are excluded: one different digit names another record.
-const TYPO_TOLERANT_WORD_PATTERN = /^[\p{L}\p{M}'’-]{4,}$/u;
+// Four letters or more, and no digit: one different digit names another record.
+const TYPO_TOLERANT_WORD_PATTERN = /^(['’-]*\p{L}\p{M}*){4,}['’-]*$/u;
 
 const MAX_CODE_POINT = 0x10ffff;
 

@@ -61,9 +61,9 @@ export async function listExactMatches(executor, source, query) {
 }
 
 /**
- * Only the trigram index is allowed. The planner takes a similarity for as cheap as
- * any comparison, so during an import it would compute one for every row.
- * `IS TRUE` rules out the partial indexes, which it would scan whole.
+ * Steers the planner to the trigram index. It underestimates the cost of a similarity,
+ * so during an import it would compute one for every row. `IS TRUE` keeps it from
+ * scanning a partial index of all undeleted rows instead.
  */
 function listFuzzyMatches(database, source, {q, limit}) {
   return database.runTransaction(async transaction => {
