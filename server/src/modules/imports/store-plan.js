@@ -22,9 +22,12 @@ function* generateStatements(resource, {updated, created, buildChanges}) {
 /** Writes the result of `planImport`. Each statement is built while the previous one runs. */
 export async function storePlan(transaction, resource, plan) {
   let runningStatement = enlargePendingLists(transaction);
-  for (const statement of generateStatements(resource, plan)) {
+  try {
+    for (const statement of generateStatements(resource, plan)) {
+      await runningStatement;
+      runningStatement = executeWrite(transaction, resource, statement);
+    }
+  } finally {
     await runningStatement;
-    runningStatement = executeWrite(transaction, resource, statement);
   }
-  await runningStatement;
 }
