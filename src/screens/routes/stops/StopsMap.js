@@ -11,9 +11,9 @@ import {listStopStates} from '../../../models/routes/routeProgress';
 /** The height of the map that the panel below it covers. */
 export const PANEL_OVERLAP = 20;
 
-// The map takes what the bars and the next stop's card leave of the window.
-const RESERVED_HEIGHT = 440;
-const MIN_HEIGHT = 190;
+// The map takes what the bars, the next stop's card and a toast leave of the window.
+const RESERVED_HEIGHT = 460;
+const MIN_HEIGHT = 180;
 const MAX_HEIGHT = 270;
 
 const BUTTON_BOTTOM = PANEL_OVERLAP + spacing.sm;
