@@ -14,6 +14,7 @@ import {settingsEndpoints} from './modules/settings/endpoints.js';
 import {userEndpoints} from './modules/users/endpoints.js';
 import {accessControlPlugin} from './plugins/access-control.js';
 import {accessTokensPlugin} from './plugins/access-tokens.js';
+import {compressionPlugin} from './plugins/compression.js';
 import {errorMappingPlugin, sendError} from './plugins/error-mapping.js';
 import {httpPolicyPlugin} from './plugins/http-policy.js';
 import {jsonBodyPlugin} from './plugins/json-body.js';
@@ -26,6 +27,7 @@ const REQUEST_TIMEOUT_MS = 120_000;
 const PLUGINS = [
   errorMappingPlugin,
   httpPolicyPlugin,
+  compressionPlugin,
   jsonBodyPlugin,
   openApiPlugin,
   accessTokensPlugin,

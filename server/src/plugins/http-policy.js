@@ -1,4 +1,3 @@
-import fastifyCompress from '@fastify/compress';
 import fastifyRateLimit from '@fastify/rate-limit';
 import fastifyPlugin from 'fastify-plugin';
 import {ApiError} from '../errors.js';
@@ -12,10 +11,6 @@ const RESPONSE_HEADERS = {
   'x-content-type-options': 'nosniff',
 };
 
-// Up to this size, which covers a page of any list, compressing takes less time
-// than setting up a stream.
-const SYNC_COMPRESSION_LIMIT_BYTES = 65_536;
-
 function createRateLimitError(request, {max, ttl}) {
   return new ApiError(
     429,
@@ -25,17 +20,10 @@ function createRateLimitError(request, {max, ttl}) {
   );
 }
 
-/** Security headers, compression, caching and the request rate limit. */
+/** Security headers, caching and the request rate limit. */
 export const httpPolicyPlugin = fastifyPlugin(async server => {
   server.addHook('onRequest', async (request, reply) => {
     reply.headers(RESPONSE_HEADERS);
-  });
-  await server.register(fastifyCompress, {
-    encodings: ['gzip'],
-    globalDecompression: false,
-    syncThreshold: SYNC_COMPRESSION_LIMIT_BYTES,
-    // Half the time of the default level, for 5% more bytes.
-    zlibOptions: {level: 3},
   });
   await server.register(fastifyRateLimit, {
     max: server.config.RATE_LIMIT_PER_MINUTE,
