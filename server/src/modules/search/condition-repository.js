@@ -94,8 +94,9 @@ function buildTypoCondition({textColumn}, word) {
   const spellingConditions = [word, ...listTranspositions(word)].map(spelling =>
     buildWordsCondition(textColumn, spelling),
   );
+  // The subquery hides the word from the planner, whose estimate for it is slow.
   return sql`(${join(spellingConditions, ' OR ')}
-    OR ${textColumn} %> normalize_search_text(${word}))`;
+    OR ${textColumn} %> (SELECT normalize_search_text(${word})))`;
 }
 
 /** Builds the condition that a row matches every word, allowing for typos. */
