@@ -73,6 +73,17 @@ test('an exact match hides approximate ones', async () => {
   ]);
 });
 
+for (const q of ['quimby', 'quimbey']) {
+  test(`a deleted buyer is not found by ${q}`, async () => {
+    const {id} = await addBuyer(admin, {name: 'Quimby Stores'});
+    assert.deepEqual(await listNames(admin, '/buyers', {q}), ['Quimby Stores']);
+
+    await admin.delete(`/buyers/${id}`);
+
+    assert.deepEqual(await listNames(admin, '/buyers', {q}), []);
+  });
+}
+
 test('needsLocation leaves out buyers that have one', async () => {
   const names = await listNames(admin, '/buyers', {
     q: 'millbrook',

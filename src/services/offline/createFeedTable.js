@@ -3,6 +3,7 @@ import {createFeedCursor} from './createFeedCursor';
 
 /** A cache table that only a change feed fills. `toRow` maps a record to its columns. */
 export function createFeedTable(database, tableName, toRow) {
+  /** Replaces changed rows, because an upsert would need a statement journal. */
   async function storePage(connection, {items}) {
     await connection.runAsync(
       `DELETE FROM ${tableName} WHERE id IN (SELECT value FROM json_each(?))`,
