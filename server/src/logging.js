@@ -4,11 +4,9 @@ import pino from 'pino';
 /** Logs one line per request, answered or abandoned, where Fastify's default logs two. */
 class SingleLineLogController extends LogController {
   incomingRequest(request, reply) {
-    reply.raw.once('close', () => {
-      if (!reply.raw.writableFinished) {
-        request.log.info({req: request}, 'request aborted');
-      }
-    });
+    const logAbort = () => request.log.info({req: request}, 'request aborted');
+    reply.raw.once('close', logAbort);
+    reply.raw.once('finish', () => reply.raw.off('close', logAbort));
   }
 
   requestCompleted(error, request, reply) {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {once} from 'node:events';
 import http from 'node:http';
 import {test} from 'node:test';
+import {setImmediate} from 'node:timers/promises';
 import sql from 'sql-template-tag';
 import {createLogRecorder} from '../support/create-log-recorder.js';
 import {startTestServer} from '../support/start-test-server.js';
@@ -18,6 +19,13 @@ test('a request is logged by its URL pattern', async () => {
     method: 'GET',
     url: '/users/:id',
   });
+});
+
+test('a completed request is not also logged as aborted', async () => {
+  await admin.get('/me');
+  await setImmediate();
+
+  assert.doesNotMatch(log.getText(), /request aborted/);
 });
 
 test('a request that the client abandons is logged', async () => {
