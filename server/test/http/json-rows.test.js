@@ -45,6 +45,19 @@ for (const url of ['/products', '/products/changes']) {
   });
 }
 
+test('a list is sent as JSON in UTF-8', async () => {
+  const {headers} = await admin.get('/buyers');
+
+  assert.equal(headers['content-type'], 'application/json; charset=utf-8');
+});
+
+test('a list keeps text whose every character takes three bytes', async () => {
+  const notes = '東'.repeat(2000);
+  const {id} = await addBuyer(admin, {notes});
+
+  assert.equal((await findListItem('/buyers', id)).notes, notes);
+});
+
 test('an order in /orders equals the single record', async () => {
   await setDepot(admin);
   const order = await addOrder(admin, {notes: ESCAPED_TEXT});
