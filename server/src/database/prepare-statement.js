@@ -1,3 +1,5 @@
+import sql from 'sql-template-tag';
+
 const namesByText = new Map();
 
 /**
@@ -11,4 +13,13 @@ export function prepareStatement({text, values}) {
     namesByText.set(text, `statement_${namesByText.size}`);
   }
   return {name: namesByText.get(text), text, values};
+}
+
+/**
+ * Hides the value of `expression` from the planner. PostgreSQL plans a prepared
+ * statement again for each execution while known values give a lower estimate,
+ * as a limit, a range or the length of an array does.
+ */
+export function hideFromPlanner(expression) {
+  return sql`(SELECT ${expression})`;
 }

@@ -13,7 +13,8 @@ export const accessTokensPlugin = fastifyPlugin(async server => {
     secret: config.JWT_SECRET,
     decoratorName: 'accessTokenClaims',
     // readSessionId compares `exp` with the injected clock.
-    verify: {algorithms: ['HS256'], ignoreExpiration: true},
+    // The cache holds only the outcome of checking a token's signature.
+    verify: {algorithms: ['HS256'], ignoreExpiration: true, cache: true},
   });
 
   function signToken(sessionId) {

@@ -1,5 +1,8 @@
 import sql from 'sql-template-tag';
-import {prepareStatement} from '../../database/prepare-statement.js';
+import {
+  hideFromPlanner,
+  prepareStatement,
+} from '../../database/prepare-statement.js';
 import {insertRow} from '../../database/rows.js';
 import {USER_COLUMNS} from '../users/repository.js';
 
@@ -23,7 +26,7 @@ export function findSessionUsers(executor, sessionIds) {
     SELECT ${USER_COLUMNS},
       sessions.id AS session_id, revoked_at IS NOT NULL AS is_session_revoked
     FROM sessions JOIN users ON users.id = sessions.user_id
-    WHERE sessions.id = ANY (${sessionIds})`),
+    WHERE sessions.id = ANY (${hideFromPlanner(sql`${sessionIds}::uuid[]`)}::uuid[])`),
   );
 }
 
