@@ -31,11 +31,16 @@ export function buildAssignments(changes) {
   );
 }
 
+/** Builds a condition: the normalized `column` contains `text`. */
+export function buildContainsCondition(column, text) {
+  return sql`${column} LIKE '%' || escape_search_text(${text}) || '%'`;
+}
+
 /** Builds a condition: the normalized `column` contains each word of `searchText`. */
 export function buildWordsCondition(column, searchText) {
   const conditions = searchText
     .trim()
     .split(/\s+/)
-    .map(word => sql`${column} LIKE '%' || escape_search_text(${word}) || '%'`);
+    .map(word => buildContainsCondition(column, word));
   return sql`(${join(conditions, ' AND ')})`;
 }

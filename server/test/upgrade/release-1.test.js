@@ -5,6 +5,7 @@ import {readFile} from 'node:fs/promises';
 import {test} from 'node:test';
 import {completeRoute} from '../routes/route-fixtures.js';
 import {addBuyer, addOrder, expectSuccess} from '../support/fixtures.js';
+import {listNames} from '../support/list-records.js';
 import {startTestServer} from '../support/start-test-server.js';
 
 function readFixture(fileName) {
@@ -37,6 +38,15 @@ for (const [url, expectedBody] of Object.entries(responses)) {
     const body = await expectSuccess(reader.get(url));
 
     assert.deepEqual(omitNewFields(body, expectedBody), expectedBody);
+  });
+}
+
+for (const [url, q, expectedName] of [
+  ['/buyers', 'harbour', 'Harbor Deli'],
+  ['/products', 'olvie', 'Olive oil'],
+]) {
+  test(`a typo search of ${url} finds a record from before the upgrade`, async () => {
+    assert.deepEqual(await listNames(reader, url, {q}), [expectedName]);
   });
 }
 

@@ -11,11 +11,8 @@ import {
   SimilarBuyer,
   SimilarBuyersQuery,
 } from './schemas.js';
-import {
-  listSimilarBuyers,
-  searchBuyerOptions,
-  searchBuyers,
-} from './search-repository.js';
+import {searchBuyerOptions, searchBuyers} from './search-buyers.js';
+import {listSimilarBuyers} from './search-repository.js';
 
 export async function buyerListEndpoints(server) {
   for (const schema of [Buyer, BuyerCounts, BuyerOption, SimilarBuyer]) {

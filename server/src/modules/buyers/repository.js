@@ -13,6 +13,7 @@ const BUYER_COLUMNS = sql`
 
 export const BUYER_TABLE = {
   tableName: 'buyers',
+  wordTableName: 'buyer_words',
   recordJson: buildRecordJson(Buyer, BUYER_COLUMNS),
 };
 

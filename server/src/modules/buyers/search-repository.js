@@ -1,6 +1,5 @@
 import sql from 'sql-template-tag';
 import {buildRecordJson} from '../../database/record-json.js';
-import {searchRecords} from '../search/repository.js';
 import {BUYER_TABLE} from './repository.js';
 import {BuyerOption} from './schemas.js';
 
@@ -11,8 +10,8 @@ const NEEDS_LOCATION = sql`deleted_at IS NULL AND lat IS NULL`;
 const MIN_NAME_SIMILARITY = 0.5;
 const MAX_SIMILAR_BUYER_COUNT = 3;
 
-export function searchBuyers(database, {needsLocation, ...query}) {
-  const source = {
+export function buildBuyerSource(needsLocation) {
+  return {
     ...BUYER_TABLE,
     textColumn: sql`search_text`,
     phoneColumn: sql`phone_digits`,
@@ -20,20 +19,16 @@ export function searchBuyers(database, {needsLocation, ...query}) {
     codeColumn: sql`buyer_code`,
     filter: needsLocation ? NEEDS_LOCATION : sql`true`,
   };
-  return searchRecords(database, source, query);
 }
 
 /** Searches only the columns that it returns, so a match reveals no other column. */
-export function searchBuyerOptions(database, query) {
-  const source = {
-    ...BUYER_TABLE,
-    recordJson: OPTION_JSON,
-    textColumn: sql`option_search_text`,
-    hasPrefixSearch: true,
-    codeColumn: sql`buyer_code`,
-  };
-  return searchRecords(database, source, query);
-}
+export const BUYER_OPTION_SOURCE = {
+  ...BUYER_TABLE,
+  recordJson: OPTION_JSON,
+  textColumn: sql`option_search_text`,
+  hasPrefixSearch: true,
+  codeColumn: sql`buyer_code`,
+};
 
 /** Returns likely duplicates of a new buyer, those with the same phone first. */
 export function listSimilarBuyers(

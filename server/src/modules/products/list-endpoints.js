@@ -12,7 +12,7 @@ import {
   ProductOptionsPage,
   ProductOptionsQuery,
 } from './schemas.js';
-import {searchProducts} from './search-repository.js';
+import {searchProducts} from './search-products.js';
 
 export async function productListEndpoints(server) {
   for (const schema of [Product, ProductCounts, ProductOption]) {

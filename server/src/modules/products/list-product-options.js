@@ -1,7 +1,7 @@
+import {searchProductOptions} from './search-products.js';
 import {
   listActiveProductsByIds,
   listRecentProducts,
-  searchProductOptions,
 } from './search-repository.js';
 
 export async function listProductOptions({database}, {ids, ...query}) {

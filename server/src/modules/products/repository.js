@@ -9,6 +9,7 @@ export const PRODUCT_COLUMNS = sql`id, product_code, name, unit, price_cents, ac
 
 export const PRODUCT_TABLE = {
   tableName: 'products',
+  wordTableName: 'product_words',
   recordJson: buildRecordJson(Product, PRODUCT_COLUMNS),
 };
 

@@ -1,30 +1,29 @@
 import sql from 'sql-template-tag';
 import {buildRecordJson} from '../../database/record-json.js';
 import {FIELD_LIMITS} from '../../field-limits.js';
-import {listExactMatches, searchRecords} from '../search/repository.js';
+import {listExactMatches} from '../search/repository.js';
 import {PRODUCT_COLUMNS, PRODUCT_TABLE} from './repository.js';
 import {ProductOption} from './schemas.js';
 
 const RECENT_ORDER_COUNT = 5;
 
-const PRODUCT_SOURCE = {...PRODUCT_TABLE, textColumn: sql`search_text`};
-const OPTION_SOURCE = {
-  ...PRODUCT_SOURCE,
+export function buildProductSource(active) {
+  return {
+    ...PRODUCT_TABLE,
+    textColumn: sql`search_text`,
+    filter: sql`active = ${active}`,
+  };
+}
+
+export const PRODUCT_OPTION_SOURCE = {
+  ...PRODUCT_TABLE,
   recordJson: buildRecordJson(ProductOption, PRODUCT_COLUMNS),
+  textColumn: sql`search_text`,
+  filter: sql`active`,
 };
 
-export function searchProducts(database, {active, ...query}) {
-  const source = {...PRODUCT_SOURCE, filter: sql`active = ${active}`};
-  return searchRecords(database, source, query);
-}
-
-export function searchProductOptions(database, query) {
-  const source = {...OPTION_SOURCE, filter: sql`active`};
-  return searchRecords(database, source, query);
-}
-
 async function listActiveProducts(executor, filter, q) {
-  const source = {...OPTION_SOURCE, filter: sql`active AND ${filter}`};
+  const source = {...PRODUCT_OPTION_SOURCE, filter: sql`active AND ${filter}`};
   const limit = FIELD_LIMITS.orderLineCount;
   const {items} = await listExactMatches(executor, source, {q, limit});
   return items;

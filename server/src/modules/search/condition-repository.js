@@ -1,16 +1,15 @@
 import sql, {join} from 'sql-template-tag';
+import {hideFromPlanner} from '../../database/prepare-statement.js';
 import {buildWordsCondition} from '../../database/sql-fragments.js';
 import {FIELD_LIMITS} from '../../field-limits.js';
 
 const SHORT_QUERY_PATTERN = /^[\p{L}\p{N}]{1,2}$/u;
 const PHONE_NUMBER_PATTERN = /^[\d\s()+./-]+$/;
 const MIN_PHONE_DIGIT_COUNT = 3;
-// Four letters or more, and no digit: one different digit names another record.
-const TYPO_TOLERANT_WORD_PATTERN = /^(['’-]*\p{L}\p{M}*){4,}['’-]*$/u;
 
 const MAX_CODE_POINT = 0x10ffff;
 
-function splitWords(searchText) {
+export function splitWords(searchText) {
   return searchText.split(/\s+/);
 }
 
@@ -23,7 +22,7 @@ function buildPhoneCondition({phoneColumn}, text) {
     : sql`false`;
 }
 
-function buildSubstringCondition(source, word) {
+export function buildSubstringCondition(source, word) {
   return sql`(${buildWordsCondition(source.textColumn, word)}
     OR ${buildPhoneCondition(source, word)})`;
 }
@@ -68,43 +67,9 @@ export function buildNameRangeCondition(source, searchText) {
     (isShortQuery(source, searchText) && !/\d/.test(searchText));
   const prefix = sql`normalize_search_text(${searchText})`;
   const lastSuffix = sql`repeat(chr(${MAX_CODE_POINT}), ${FIELD_LIMITS.nameLength})`;
+  const firstName = hideFromPlanner(prefix);
+  const lastName = hideFromPlanner(sql`${prefix} || ${lastSuffix}`);
   return isPrefix
-    ? sql`search_name BETWEEN ${prefix} AND ${prefix} || ${lastSuffix}`
+    ? sql`search_name BETWEEN ${firstName} AND ${lastName}`
     : null;
-}
-
-export function hasTypoTolerantWord(searchText) {
-  return splitWords(searchText).some(word =>
-    TYPO_TOLERANT_WORD_PATTERN.test(word),
-  );
-}
-
-/** Returns `word` with each pair of adjacent letters swapped in turn. */
-function listTranspositions(word) {
-  const letters = [...word.normalize('NFC')];
-  return letters
-    .slice(1)
-    .map((letter, index) =>
-      letters.toSpliced(index, 2, letter, letters[index]).join(''),
-    );
-}
-
-// Transpositions are matched apart: one swap changes most trigrams of a short word.
-function buildTypoCondition({textColumn}, word) {
-  const spellingConditions = [word, ...listTranspositions(word)].map(spelling =>
-    buildWordsCondition(textColumn, spelling),
-  );
-  // The subquery hides the word from the planner, whose estimate for it is slow.
-  return sql`(${join(spellingConditions, ' OR ')}
-    OR ${textColumn} %> (SELECT normalize_search_text(${word})))`;
-}
-
-/** Builds the condition that a row matches every word, allowing for typos. */
-export function buildFuzzyCondition(source, searchText) {
-  const wordConditions = splitWords(searchText).map(word =>
-    TYPO_TOLERANT_WORD_PATTERN.test(word)
-      ? buildTypoCondition(source, word)
-      : buildSubstringCondition(source, word),
-  );
-  return sql`(${join(wordConditions, ' AND ')})`;
 }

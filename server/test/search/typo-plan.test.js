@@ -4,7 +4,7 @@ import sql from 'sql-template-tag';
 import {
   searchBuyerOptions,
   searchBuyers,
-} from '../../src/modules/buyers/search-repository.js';
+} from '../../src/modules/buyers/search-buyers.js';
 import {startTestServer} from '../support/start-test-server.js';
 
 const {database} = await startTestServer();
