@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, {raw} from 'sql-template-tag';
 
 const namesByText = new Map();
 
@@ -16,10 +16,12 @@ export function prepareStatement({text, values}) {
 }
 
 /**
- * Hides the value of `expression` from the planner. PostgreSQL plans a prepared
+ * Hides `value`, a parameter or an expression, from the planner. PostgreSQL plans a prepared
  * statement again for each execution while known values give a lower estimate,
  * as a limit, a range or the length of an array does.
  */
-export function hideFromPlanner(expression) {
-  return sql`(SELECT ${expression})`;
+export function hideFromPlanner(value, typeName) {
+  const type = raw(typeName);
+  // The outer cast makes ANY read an array instead of a subquery's rows.
+  return sql`(SELECT (${value})::${type})::${type}`;
 }

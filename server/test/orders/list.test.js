@@ -1,11 +1,17 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {listOrders} from '../../src/modules/orders/list-repository.js';
 import {assertError} from '../support/assert-error.js';
-import {addLocatedBuyer, addOrder, expectSuccess} from '../support/fixtures.js';
+import {
+  addLocatedBuyer,
+  addOrder,
+  addRoute,
+  expectSuccess,
+} from '../support/fixtures.js';
 import {startTestServer} from '../support/start-test-server.js';
 import {addOrdersWithStatuses, addOrderWithStatus} from './order-fixtures.js';
 
-const {admin} = await startTestServer();
+const {admin, database} = await startTestServer();
 
 function getNumbers(orders) {
   return orders.map(order => order.orderNumber);
@@ -149,4 +155,23 @@ test('a cursor that holds no order number is refused', async () => {
   const cursor = Buffer.from('text').toString('base64url');
 
   assertError(await admin.get('/orders', {cursor}), 400, 'validation_failed');
+});
+
+test('an order that leaves the group while a page is read is omitted, and paging continues', async testContext => {
+  const {id: buyerId} = await addLocatedBuyer(admin);
+  const olderOrder = await addOrder(admin, {buyerId});
+  const newerOrder = await addOrder(admin, {buyerId});
+  const query = {statusGroup: 'unrouted', buyerId, limit: 1};
+  const queryRows = testContext.mock.fn(database.queryRows);
+  queryRows.mock.mockImplementationOnce(async statement => {
+    const rows = await database.queryRows(statement);
+    await addRoute(admin, {orders: [newerOrder]});
+    return rows;
+  });
+
+  const {items, nextCursor} = await listOrders({queryRows}, query);
+
+  assert.deepEqual(items, []);
+  const laterOrders = await listAllPages({...query, cursor: nextCursor});
+  assert.deepEqual(getNumbers(laterOrders), [olderOrder.orderNumber]);
 });

@@ -26,7 +26,7 @@ export function findSessionUsers(executor, sessionIds) {
     SELECT ${USER_COLUMNS},
       sessions.id AS session_id, revoked_at IS NOT NULL AS is_session_revoked
     FROM sessions JOIN users ON users.id = sessions.user_id
-    WHERE sessions.id = ANY (${hideFromPlanner(sql`${sessionIds}::uuid[]`)}::uuid[])`),
+    WHERE sessions.id = ANY (${hideFromPlanner(sessionIds, 'uuid[]')})`),
   );
 }
 

@@ -1,4 +1,8 @@
 import sql from 'sql-template-tag';
+import {
+  hideFromPlanner,
+  prepareStatement,
+} from '../../database/prepare-statement.js';
 import {buildRecordJson} from '../../database/record-json.js';
 import {buildPage, decodeCursor} from '../../http/pagination.js';
 import {buildExactCondition} from '../search/condition-repository.js';
@@ -95,15 +99,28 @@ function selectCandidateNumbers(query, rowCount) {
     SELECT order_number FROM orders WHERE ${filter} AND order_number = ${orderNumber}`;
 }
 
+/**
+ * A prepared statement apart from the search, which is planned for each request.
+ * It omits an order that has stopped matching the filter since the search.
+ */
+function listItemsByNumber(executor, {statusGroup, buyerId}, orderNumbers) {
+  // IS TRUE keeps the planner from scanning an index of the filter.
+  const statement = sql`
+    SELECT ${LIST_ITEM_JSON} FROM orders
+    WHERE order_number = ANY (${hideFromPlanner(orderNumbers, 'integer[]')})
+      AND (${buildFilter({statusGroup, buyerId})}) IS TRUE
+    ORDER BY order_number DESC`;
+  return executor.queryRows(prepareStatement(statement));
+}
+
 /** Returns a page of orders, newest first. `q` is a buyer's name or a whole order number. */
 export async function listOrders(executor, query) {
   const rowCount = query.limit + 1;
   const rows = await executor.queryRows(sql`
-    SELECT ${LIST_ITEM_JSON}, order_number FROM orders
-    WHERE order_number = ANY (ARRAY(
-      SELECT order_number FROM (${selectCandidateNumbers(query, rowCount)}) AS candidates
-      ORDER BY order_number DESC LIMIT ${rowCount}
-    ))
-    ORDER BY order_number DESC`);
-  return buildPage(rows, query.limit, row => [row.orderNumber]);
+    SELECT order_number FROM (${selectCandidateNumbers(query, rowCount)}) AS candidates
+    ORDER BY order_number DESC LIMIT ${rowCount}`);
+  const page = buildPage(rows, query.limit, row => [row.orderNumber]);
+  const orderNumbers = page.items.map(row => row.orderNumber);
+  const items = await listItemsByNumber(executor, query, orderNumbers);
+  return {items, nextCursor: page.nextCursor};
 }

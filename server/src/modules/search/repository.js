@@ -38,12 +38,12 @@ function buildPageSelect(source, condition, rowCount) {
 
 function buildExactStatement(source, {q = '', cursor, limit}) {
   const searchText = q.trim();
-  const rowCount = sql`${limit + 1}::integer`;
+  const rowCount = limit + 1;
   const nameRange = !cursor && buildNameRangeCondition(source, searchText);
   // Planning a `nameRange` query takes about as long as executing it.
   if (nameRange) {
     return prepareStatement(
-      buildPageSelect(source, nameRange, hideFromPlanner(rowCount)),
+      buildPageSelect(source, nameRange, hideFromPlanner(rowCount, 'integer')),
     );
   }
   const cursorKeys = decodeCursor(cursor, 2);
