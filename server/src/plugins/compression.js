@@ -13,9 +13,10 @@ const LONG_PAYLOAD_LENGTH = 8192;
  * main thread or set up a stream, and either limits the request rate.
  */
 function compressLongPayload(request, reply, payload, done) {
-  // A stream has no length.
-  const isLong = payload?.length > LONG_PAYLOAD_LENGTH;
-  if (isLong && negotiate(request.headers['accept-encoding'], ENCODINGS)) {
+  const isLongJson =
+    payload?.length > LONG_PAYLOAD_LENGTH &&
+    reply.getHeader('content-type').startsWith('application/json');
+  if (isLongJson && negotiate(request.headers['accept-encoding'], ENCODINGS)) {
     reply.headers({'content-encoding': 'gzip', vary: 'accept-encoding'});
     gzip(payload, ZLIB_OPTIONS, done);
   } else {

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {randomBytes} from 'node:crypto';
 import {test} from 'node:test';
 import {gunzipSync} from 'node:zlib';
 import {addBuyer} from '../support/fixtures.js';
@@ -7,7 +8,10 @@ import {startTestServer} from '../support/start-test-server.js';
 const {admin, server} = await startTestServer();
 
 for (let index = 0; index < 10; index++) {
-  await addBuyer(admin, {name: `Café ${index}`, notes: 'é'.repeat(1000)});
+  await addBuyer(admin, {
+    name: `Café ${index}`,
+    notes: `é${randomBytes(999).toString('hex')}`,
+  });
 }
 
 function sendRequest(url, acceptEncoding) {
@@ -39,4 +43,10 @@ test('a long list is not compressed for a client that refuses gzip', async () =>
   const response = await sendRequest('/buyers', 'br, gzip;q=0');
 
   assert.equal(response.json().items.length, 10);
+});
+
+test('an XLSX export is not compressed again', async () => {
+  const {headers} = await sendRequest('/buyers/export?format=xlsx', 'gzip');
+
+  assert.equal(headers['content-encoding'], undefined);
 });
