@@ -100,7 +100,7 @@ function selectCandidateNumbers(query, rowCount) {
 }
 
 /**
- * A prepared statement apart from the search, which is planned for each request.
+ * Separate from the search so that it can be prepared, which the search cannot.
  * It omits an order that has stopped matching the filter since the search.
  */
 function listItemsByNumber(executor, {statusGroup, buyerId}, orderNumbers) {

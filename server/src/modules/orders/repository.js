@@ -6,11 +6,12 @@ function buildUserName(idColumn) {
   return sql`(SELECT display_name FROM users WHERE users.id = ${idColumn})`;
 }
 
+// A plan from when buyers were few scans the table. LIMIT stops it before an import's rows.
 const BUYER = sql`(
   SELECT json_build_object(
     'id', id, 'name', name, 'address', address, 'city', city,
     'hasLocation', lat IS NOT NULL, 'isDeleted', deleted_at IS NOT NULL)
-  FROM buyers WHERE buyers.id = orders.buyer_id)`;
+  FROM buyers WHERE buyers.id = orders.buyer_id LIMIT 1)`;
 
 const ROUTE = sql`(
   SELECT json_build_object(
