@@ -1,7 +1,7 @@
 -- The distinct words of each searched table. A typo is compared with these, which
 -- are far fewer than the rows that contain them. A word stays when its last row
--- changes, and then matches nothing. The tables are separate so that the change
--- feed's lock covers each one.
+-- changes: it remains a candidate spelling, and matches no row. The tables are
+-- separate so that each change feed's lock covers one.
 CREATE TABLE buyer_words (word text COLLATE "C" PRIMARY KEY);
 CREATE TABLE product_words (word text COLLATE "C" PRIMARY KEY);
 
@@ -46,6 +46,6 @@ INSERT INTO buyer_words
 SELECT list_search_words(string_agg(search_text || ' ' || option_search_text, ' ')) FROM buyers;
 INSERT INTO product_words SELECT list_search_words(string_agg(search_text, ' ')) FROM products;
 
--- The pending lists stay short during an import, or the planner would drop these indexes.
+-- The pending lists stay short during an import, or the planner would not use these indexes.
 CREATE INDEX buyer_words_trigrams ON buyer_words USING gin (word gin_trgm_ops) WITH (gin_pending_list_limit = 256);
 CREATE INDEX product_words_trigrams ON product_words USING gin (word gin_trgm_ops) WITH (gin_pending_list_limit = 256);

@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {rankSpellings} from '../../src/modules/search/spellings.js';
+import {
+  listTypoTolerantWords,
+  rankSpellings,
+} from '../../src/modules/search/spellings.js';
 
 for (const [description, word, candidates, expectedAlternatives] of [
   [
@@ -44,8 +47,32 @@ for (const [description, word, candidates, expectedAlternatives] of [
   });
 }
 
-test('at most ten spellings are returned', () => {
-  const candidates = [...'abcdefghijklm'].map(letter => `mar${letter}`);
+test('a prefix ranks before the inside of a word', () => {
+  const spellings = rankSpellings('bakry', ['citybakery', 'bakerys']);
 
-  assert.equal(rankSpellings('marx', candidates).length, 10);
+  assert.deepEqual(spellings, [
+    {spelling: 'bakry', distance: 0},
+    {spelling: 'bakerys', distance: 1.5},
+    {spelling: 'citybakery', distance: 1.75},
+  ]);
+});
+
+test('only the first five words of four letters or more may have a typo', () => {
+  const words = 'the old north side corner wine shop deli'.split(' ');
+
+  assert.deepEqual(listTypoTolerantWords(words), [
+    'north',
+    'side',
+    'corner',
+    'wine',
+    'shop',
+  ]);
+});
+
+test('at most twenty spellings are returned', () => {
+  const candidates = [...'abcdefghijklmnopqrstuvw'].map(
+    letter => `mar${letter}`,
+  );
+
+  assert.equal(rankSpellings('marx', candidates).length, 20);
 });

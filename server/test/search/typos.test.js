@@ -18,6 +18,9 @@ for (const fields of [
   {name: 'Half%Price'},
   {name: 'Half the Price'},
   {name: 'Магазин Москва'},
+  {name: 'Stadtbäckerei'},
+  {name: '北京华联超级市场'},
+  {name: 'Quick Mart'},
 ]) {
   await addBuyer(admin, fields);
 }
@@ -29,6 +32,9 @@ for (const [description, q, expectedNames] of [
   ['a typo after a hyphen', 'jonson', ['Smith-Johnson Pharmacy']],
   ['a missing hyphen', 'smithjohnson', ['Smith-Johnson Pharmacy']],
   ['a typo in a word that ends in digits', 'exprses', ['Express24']],
+  ['a wrong letter inside a four-letter word', 'mirt', ['Quick Mart']],
+  ['a typo inside a compound word', 'bakcerei', ['Stadtbäckerei']],
+  ['a typo in a script without spaces', '华联级超市场', ['北京华联超级市场']],
   ['a typo in a contact', 'castilo', ['Express24']],
   ['a Cyrillic typo', 'масква', ['Магазин Москва']],
   ['a stored percent sign as text', 'halfxprice', ['Half%Price']],
@@ -43,6 +49,18 @@ test('the closest spelling comes first', async () => {
   assert.deepEqual(await listNames(admin, '/buyers', {q: 'fereira'}), [
     'Ferreira Deli',
     'Ferrara Deli',
+  ]);
+});
+
+test('among equal spellings, names come first and the shortest of them leads', async () => {
+  await addBuyer(admin, {name: 'Ace', contactName: 'Jan Kowalski'});
+  await addBuyer(admin, {name: 'Bakery Kowalski'});
+  await addBuyer(admin, {name: 'Kowalski'});
+
+  assert.deepEqual(await listNames(admin, '/buyers', {q: 'kowalsky'}), [
+    'Kowalski',
+    'Bakery Kowalski',
+    'Ace',
   ]);
 });
 

@@ -67,9 +67,9 @@ export function buildNameRangeCondition(source, searchText) {
     (isShortQuery(source, searchText) && !/\d/.test(searchText));
   const prefix = sql`normalize_search_text(${searchText})`;
   const lastSuffix = sql`repeat(chr(${MAX_CODE_POINT}), ${FIELD_LIMITS.nameLength})`;
-  const firstName = hideFromPlanner(prefix, 'text');
-  const lastName = hideFromPlanner(sql`${prefix} || ${lastSuffix}`, 'text');
+  const lowerBound = hideFromPlanner(prefix, 'text');
+  const upperBound = hideFromPlanner(sql`${prefix} || ${lastSuffix}`, 'text');
   return isPrefix
-    ? sql`search_name BETWEEN ${firstName} AND ${lastName}`
+    ? sql`search_name BETWEEN ${lowerBound} AND ${upperBound}`
     : null;
 }

@@ -13,7 +13,7 @@ import {
 /**
  * @typedef {object} SearchSource A table with `search_name` and `deleted_at`.
  * @property {string} tableName
- * @property {string} wordTableName The table of the distinct words in `textColumn`.
+ * @property {string} wordTableName A table that includes each word of `textColumn`.
  * @property {Sql} recordJson The result of `buildRecordJson`.
  * @property {Sql} textColumn The normalized text that words are matched against.
  * @property {Sql} [phoneColumn] The digits that phone numbers are matched against.
@@ -23,15 +23,11 @@ import {
  * @property {Sql} [filter] A condition that every result meets.
  */
 
-export function buildSelect({tableName, recordJson, filter = sql`true`}) {
+function buildPageSelect(source, condition, rowCount) {
+  const {tableName, recordJson, filter = sql`true`} = source;
   return sql`
     SELECT ${recordJson}, search_name, id FROM ${quoteIdentifier(tableName)}
-    WHERE ${filter}`;
-}
-
-function buildPageSelect(source, condition, rowCount) {
-  return sql`
-    ${buildSelect(source)} AND deleted_at IS NULL AND ${condition}
+    WHERE ${filter} AND deleted_at IS NULL AND ${condition}
     ORDER BY search_name, id
     LIMIT ${rowCount}`;
 }

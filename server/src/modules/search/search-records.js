@@ -1,30 +1,30 @@
 import {splitWords} from './condition-repository.js';
 import {listExactMatches} from './repository.js';
-import {isTypoTolerantWord, rankSpellings} from './spellings.js';
+import {listTypoTolerantWords, rankSpellings} from './spellings.js';
 import {
   configureTypoSearch,
   findSpellingCandidates,
   listTypoMatches,
 } from './typo-repository.js';
 
-async function buildTerm(transaction, source, word) {
-  if (!isTypoTolerantWord(word)) {
-    return {word};
-  }
+async function listSpellings(transaction, source, word) {
   const {typedWord, candidates} = await findSpellingCandidates(
     transaction,
     source,
     word,
   );
-  return {word, spellings: rankSpellings(typedWord, candidates)};
+  return rankSpellings(typedWord, candidates);
 }
 
-function searchWithTypos(database, source, {words, limit}) {
+function searchWithTypos(database, source, {words, tolerantWords, limit}) {
   return database.runTransaction(async transaction => {
     await configureTypoSearch(transaction);
     const terms = [];
     for (const word of words) {
-      terms.push(await buildTerm(transaction, source, word));
+      const spellings = tolerantWords.includes(word)
+        ? await listSpellings(transaction, source, word)
+        : null;
+      terms.push({word, spellings});
     }
     return listTypoMatches(transaction, source, {terms, limit});
   });
@@ -40,10 +40,15 @@ export async function searchRecords(database, source, query) {
   const {q = '', cursor, limit} = query;
   const page = await listExactMatches(database, source, query);
   const hasExactMatches = page.items.length > 0 || Boolean(cursor);
-  const words = splitWords(q.trim());
-  if (hasExactMatches || !words.some(isTypoTolerantWord)) {
+  const words = [...new Set(splitWords(q.trim()))];
+  const tolerantWords = listTypoTolerantWords(words);
+  if (hasExactMatches || tolerantWords.length === 0) {
     return page;
   }
-  const items = await searchWithTypos(database, source, {words, limit});
+  const items = await searchWithTypos(database, source, {
+    words,
+    tolerantWords,
+    limit,
+  });
   return {items, nextCursor: null};
 }
