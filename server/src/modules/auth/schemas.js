@@ -1,6 +1,7 @@
 import {Type} from 'typebox';
 import {FIELD_LIMITS} from '../../field-limits.js';
-import {StrictObject, Text} from '../../http/schema-types.js';
+import {StrictObject, Text, Uuid} from '../../http/schema-types.js';
+import {User} from '../users/schemas.js';
 import {MIN_PASSWORD_LENGTH} from './password-policy.js';
 
 // Longer than any stored value, so that a mistyped one is incorrect, not malformed.
@@ -25,3 +26,10 @@ export const TokenPair = Type.Object(
   {accessToken: Type.String(), refreshToken: Type.String()},
   {$id: 'TokenPair'},
 );
+
+/** The type of `request.user`. */
+export const SessionUser = Type.Object({
+  ...User.properties,
+  sessionId: Uuid,
+  isSessionRevoked: Type.Boolean(),
+});

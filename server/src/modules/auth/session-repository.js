@@ -3,8 +3,15 @@ import {
   hideFromPlanner,
   prepareStatement,
 } from '../../database/prepare-statement.js';
+import {buildRecordJson} from '../../database/record-json.js';
 import {insertRow} from '../../database/rows.js';
 import {USER_COLUMNS} from '../users/repository.js';
+import {SessionUser} from './schemas.js';
+
+const SESSION_USER_JSON = buildRecordJson(
+  SessionUser,
+  sql`${USER_COLUMNS}, sessions.id AS session_id, revoked_at IS NOT NULL AS is_session_revoked`,
+);
 
 function buildExpiryCondition(now) {
   return sql`(
@@ -20,14 +27,14 @@ export function insertSession(executor, {userId, createdAt}) {
   });
 }
 
-export function findSessionUsers(executor, sessionIds) {
-  return executor.queryRows(
+/** Every request runs this query, and pg reads one JSON column faster than twelve typed ones. */
+export async function findSessionUsers(executor, sessionIds) {
+  const rows = await executor.queryRows(
     prepareStatement(sql`
-    SELECT ${USER_COLUMNS},
-      sessions.id AS session_id, revoked_at IS NOT NULL AS is_session_revoked
-    FROM sessions JOIN users ON users.id = sessions.user_id
+    SELECT ${SESSION_USER_JSON} FROM sessions JOIN users ON users.id = sessions.user_id
     WHERE sessions.id = ANY (${hideFromPlanner(sessionIds, 'uuid[]')})`),
   );
+  return rows.map(row => JSON.parse(row.json));
 }
 
 /** Locks the session of a refresh token, so that its refreshes run one at a time. */
