@@ -44,9 +44,17 @@ for (const {url, addRecord, updateRecord} of [
   const getLatestCursor = async () => (await readChanges()).nextCursor;
   const getNames = page => page.items.map(item => item.name);
 
+  async function getRecord({id}) {
+    const {hasOpenOrders, hasOrderLines, ...record} = await expectSuccess(
+      admin.get(`${url}/${id}`),
+    );
+    return record;
+  }
+
   async function listRecordsById() {
     const {items} = await expectSuccess(admin.get(url, {limit: 200}));
-    return new Map(items.map(item => [item.id, item]));
+    const records = await Promise.all(items.map(getRecord));
+    return new Map(records.map(record => [record.id, record]));
   }
 
   async function runWriter() {

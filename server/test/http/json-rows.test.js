@@ -20,17 +20,26 @@ async function findListItem(url, id) {
   return items.find(item => item.id === id);
 }
 
-for (const url of ['/buyers', '/buyers/changes']) {
-  test(`a buyer in ${url} equals the single record`, async () => {
-    const {hasOpenOrders, ...expectedBuyer} = await addBuyer(admin, {
-      name: ESCAPED_TEXT,
-      lat: 0.1 + 0.2,
-      lng: -1e-7,
-    });
+const BUYER_FIELDS = {name: ESCAPED_TEXT, lat: 0.1 + 0.2, lng: -1e-7};
 
-    assert.deepEqual(await findListItem(url, expectedBuyer.id), expectedBuyer);
-  });
-}
+test('a buyer in /buyers equals the single record', async () => {
+  const {hasOpenOrders, locationCapturedByName, ...expectedBuyer} =
+    await addBuyer(admin, BUYER_FIELDS);
+
+  assert.deepEqual(
+    await findListItem('/buyers', expectedBuyer.id),
+    expectedBuyer,
+  );
+});
+
+test('a buyer in /buyers/changes equals the single record', async () => {
+  const {hasOpenOrders, ...expectedBuyer} = await addBuyer(admin, BUYER_FIELDS);
+
+  assert.deepEqual(
+    await findListItem('/buyers/changes', expectedBuyer.id),
+    expectedBuyer,
+  );
+});
 
 for (const url of ['/products', '/products/changes']) {
   test(`a product in ${url} equals the single record`, async () => {

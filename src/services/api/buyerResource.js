@@ -2,7 +2,7 @@
 
 export function createBuyerResource(http) {
   return {
-    /** @returns {Promise<{items: Schemas['Buyer'][], nextCursor: ?string}>} */
+    /** @returns {Promise<{items: Schemas['BuyerListItem'][], nextCursor: ?string}>} */
     listBuyers: query => http.get('/buyers', query),
     /** @returns {Promise<Schemas['BuyerCounts']>} */
     countBuyers: () => http.get('/buyers/counts'),

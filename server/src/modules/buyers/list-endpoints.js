@@ -6,6 +6,7 @@ import {countBuyers, listBuyerChanges} from './repository.js';
 import {
   Buyer,
   BuyerCounts,
+  BuyerListItem,
   BuyerListQuery,
   BuyerOption,
   SimilarBuyer,
@@ -15,7 +16,13 @@ import {searchBuyerOptions, searchBuyers} from './search-buyers.js';
 import {listSimilarBuyers} from './search-repository.js';
 
 export async function buyerListEndpoints(server) {
-  for (const schema of [Buyer, BuyerCounts, BuyerOption, SimilarBuyer]) {
+  for (const schema of [
+    Buyer,
+    BuyerCounts,
+    BuyerListItem,
+    BuyerOption,
+    SimilarBuyer,
+  ]) {
     server.addSchema(schema);
   }
 
@@ -25,7 +32,7 @@ export async function buyerListEndpoints(server) {
       operationId: 'listBuyers',
       summary: 'Searches buyers by name, contact, city, buyerCode and phone',
       querystring: BuyerListQuery,
-      response: {200: Page(Type.Ref(Buyer.$id))},
+      response: {200: Page(Type.Ref(BuyerListItem.$id))},
     },
     serializerCompiler: compileJsonRowSerializer,
     handler: request => searchBuyers(server.database, request.query),

@@ -5,15 +5,17 @@ import {insertRow, updateRow} from '../../database/rows.js';
 import {listChanges, lockFeedRow} from '../change-feeds/repository.js';
 import {Buyer} from './schemas.js';
 
-const BUYER_COLUMNS = sql`
+export const LIST_ITEM_COLUMNS = sql`
   id, name, address, city, buyer_code, contact_name, phone, notes, lat, lng,
-  location_accuracy_m, location_captured_at, location_captured_by, updated_at,
+  location_accuracy_m, location_captured_at, location_captured_by, updated_at`;
+
+const BUYER_COLUMNS = sql`
+  ${LIST_ITEM_COLUMNS},
   (SELECT display_name FROM users WHERE users.id = location_captured_by)
     AS location_captured_by_name`;
 
-export const BUYER_TABLE = {
+const BUYER_TABLE = {
   tableName: 'buyers',
-  wordTableName: 'buyer_words',
   recordJson: buildRecordJson(Buyer, BUYER_COLUMNS),
 };
 

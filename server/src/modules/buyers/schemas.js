@@ -59,7 +59,7 @@ const summaryFields = {
   buyerCode: Nullable(Type.String()),
 };
 
-const recordFields = {
+const listItemFields = {
   ...summaryFields,
   contactName: Nullable(Type.String()),
   phone: Nullable(Type.String()),
@@ -71,9 +71,17 @@ const recordFields = {
   ),
   locationCapturedAt: Nullable(DateTime),
   locationCapturedBy: Nullable(Uuid),
-  locationCapturedByName: Nullable(Type.String()),
   updatedAt: DateTime,
 };
+
+const recordFields = {
+  ...listItemFields,
+  locationCapturedByName: Nullable(Type.String()),
+};
+
+export const BuyerListItem = Type.Object(listItemFields, {
+  $id: 'BuyerListItem',
+});
 
 export const Buyer = Type.Object(recordFields, {$id: 'Buyer'});
 

@@ -1,33 +1,38 @@
 import sql from 'sql-template-tag';
 import {buildRecordJson} from '../../database/record-json.js';
-import {BUYER_TABLE} from './repository.js';
-import {BuyerOption} from './schemas.js';
+import {LIST_ITEM_COLUMNS} from './repository.js';
+import {BuyerListItem, BuyerOption} from './schemas.js';
 
 const SUMMARY_COLUMNS = sql`id, name, address, city, buyer_code`;
+const LIST_ITEM_JSON = buildRecordJson(BuyerListItem, LIST_ITEM_COLUMNS);
 const OPTION_JSON = buildRecordJson(BuyerOption, SUMMARY_COLUMNS);
 // The whole predicate of buyers_without_location, so that a typo search can use it.
 const NEEDS_LOCATION = sql`deleted_at IS NULL AND lat IS NULL`;
 const MIN_NAME_SIMILARITY = 0.5;
 const MAX_SIMILAR_BUYER_COUNT = 3;
 
+const BASE_SOURCE = {
+  tableName: 'buyers',
+  wordTableName: 'buyer_words',
+  hasPrefixSearch: true,
+  codeColumn: sql`buyer_code`,
+};
+
 export function buildBuyerSource(needsLocation) {
   return {
-    ...BUYER_TABLE,
+    ...BASE_SOURCE,
+    recordJson: LIST_ITEM_JSON,
     textColumn: sql`search_text`,
     phoneColumn: sql`phone_digits`,
-    hasPrefixSearch: true,
-    codeColumn: sql`buyer_code`,
     filter: needsLocation ? NEEDS_LOCATION : sql`true`,
   };
 }
 
 /** Searches only the columns that it returns, so a match reveals no other column. */
 export const BUYER_OPTION_SOURCE = {
-  ...BUYER_TABLE,
+  ...BASE_SOURCE,
   recordJson: OPTION_JSON,
   textColumn: sql`option_search_text`,
-  hasPrefixSearch: true,
-  codeColumn: sql`buyer_code`,
 };
 
 /** Returns likely duplicates of a new buyer, those with the same phone first. */

@@ -14,7 +14,7 @@ import {
  * @typedef {object} SearchSource A table with `search_name` and `deleted_at`.
  * @property {string} tableName
  * @property {string} wordTableName A table that includes each word of `textColumn`.
- * @property {Sql} recordJson The result of `buildRecordJson`.
+ * @property {Sql} recordJson The result of `buildRecordJson`, with an `id`.
  * @property {Sql} textColumn The normalized text that words are matched against.
  * @property {Sql} [phoneColumn] The digits that phone numbers are matched against.
  * @property {boolean} [hasPrefixSearch] One or two letters or digits match only
@@ -26,7 +26,7 @@ import {
 function buildPageSelect(source, condition, rowCount) {
   const {tableName, recordJson, filter = sql`true`} = source;
   return sql`
-    SELECT ${recordJson}, search_name, id FROM ${quoteIdentifier(tableName)}
+    SELECT ${recordJson}, search_name FROM ${quoteIdentifier(tableName)}
     WHERE ${filter} AND deleted_at IS NULL AND ${condition}
     ORDER BY search_name, id
     LIMIT ${rowCount}`;
@@ -58,5 +58,9 @@ function buildExactStatement(source, {q = '', cursor, limit}) {
  */
 export async function listExactMatches(executor, source, query) {
   const rows = await executor.queryRows(buildExactStatement(source, query));
-  return buildPage(rows, query.limit, row => [row.searchName, row.id]);
+  // Only the last row's id is needed, so it is not worth a column in every row.
+  return buildPage(rows, query.limit, row => [
+    row.searchName,
+    JSON.parse(row.json).id,
+  ]);
 }
