@@ -13,10 +13,21 @@ export function createFleetPool() {
     maxThreads: THREAD_COUNT,
     idleTimeout: IDLE_TIMEOUT_MS,
   });
+  // Piscina's `queueSize` is too low while the second worker starts.
+  let unfinishedTaskCount = 0;
+
+  async function runTask(task) {
+    unfinishedTaskCount++;
+    try {
+      return await pool.run(task);
+    } finally {
+      unfinishedTaskCount--;
+    }
+  }
 
   /** Returns the promise of the `routes`, and `cancel`, which ends the search early. */
   function startTask(fleetRequest, searchOptions) {
-    if (pool.queueSize >= MAX_QUEUE_SIZE) {
+    if (unfinishedTaskCount >= THREAD_COUNT + MAX_QUEUE_SIZE) {
       throw new ApiError(
         503,
         'optimizer_busy',
@@ -27,7 +38,7 @@ export function createFleetPool() {
     // starts no replacement for the queued tasks. The search polls a flag instead.
     const cancellationFlag = new Uint8Array(new SharedArrayBuffer(1));
     return {
-      routes: pool.run({fleetRequest, searchOptions, cancellationFlag}),
+      routes: runTask({fleetRequest, searchOptions, cancellationFlag}),
       cancel: () => Atomics.store(cancellationFlag, 0, 1),
     };
   }
