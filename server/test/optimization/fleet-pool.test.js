@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import {request} from 'node:http';
 import {test} from 'node:test';
-import {setTimeout} from 'node:timers/promises';
+import {setImmediate, setTimeout} from 'node:timers/promises';
 import {Piscina} from 'piscina';
+import {createFleetPool} from '../../src/modules/optimization/create-fleet-pool.js';
 import {assertError} from '../support/assert-error.js';
 import {startTestServer} from '../support/start-test-server.js';
 import {buildRequest} from './build-request.js';
@@ -10,6 +11,10 @@ import {buildRequest} from './build-request.js';
 const FLEET_REQUEST = buildRequest(6, {driverCount: 2, maxStopsPerRoute: 3});
 const THREAD_COUNT = 2;
 const MAX_QUEUE_SIZE = 4;
+const ENDLESS_SEARCH_OPTIONS = {
+  iterationCount: Infinity,
+  timeLimitMs: Infinity,
+};
 const TEST_OPTIONS = {timeout: 60_000};
 
 async function waitUntil(testContext, isSatisfied) {
@@ -27,12 +32,14 @@ async function startBusyServer(testContext, clientCount) {
   const origin = await server.listen({host: '127.0.0.1', port: 0});
 
   const runTask = Piscina.prototype.run;
-  const searchOptions = {iterationCount: Infinity, timeLimitMs: Infinity};
   const {mock} = testContext.mock.method(
     Piscina.prototype,
     'run',
     function (task) {
-      return runTask.call(this, {...task, searchOptions});
+      return runTask.call(this, {
+        ...task,
+        searchOptions: ENDLESS_SEARCH_OPTIONS,
+      });
     },
   );
   for (let index = 0; index < clientCount; index++) {
@@ -84,6 +91,33 @@ test('a full queue answers 503', TEST_OPTIONS, async testContext => {
 
   assertError(response, 503, 'optimizer_busy');
 });
+
+test(
+  'a full queue refuses tasks while the workers start',
+  TEST_OPTIONS,
+  async testContext => {
+    const {mock} = testContext.mock.method(Piscina.prototype, 'run');
+    const fleetPool = createFleetPool();
+    const tasks = [];
+    const startTask = () =>
+      tasks.push(fleetPool.startTask(FLEET_REQUEST, ENDLESS_SEARCH_OPTIONS));
+    testContext.after(() => {
+      tasks.forEach(task => task.cancel());
+      return fleetPool.close();
+    });
+    while (tasks.length < THREAD_COUNT + MAX_QUEUE_SIZE) {
+      startTask();
+    }
+    let readyWorkerCount = 0;
+    mock.calls[0].this.on('workerCreate', () => readyWorkerCount++);
+    const isStarting = () => readyWorkerCount < THREAD_COUNT;
+
+    while (isStarting()) {
+      assert.throws(startTask, {code: 'optimizer_busy'});
+      await setImmediate();
+    }
+  },
+);
 
 test(
   'a single route does not wait for busy workers',
