@@ -53,7 +53,7 @@ function createExecutor(client, timeoutMs) {
     const result = await runQuery(statement);
     const keys = result.fields.map(field => toCamelCase(field.name));
     // Under load, V8 allocates `result.rows` in its old generation. Unless emptied,
-    // it keeps the rows alive until a full collection, which costs a tenth of the rate.
+    // it keeps the rows alive until a full collection, which lowers the request rate.
     return result.rows.splice(0).map(row => toRecord(keys, row));
   }
 

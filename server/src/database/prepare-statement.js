@@ -16,10 +16,10 @@ export function prepareStatement({text, values}) {
 }
 
 /**
- * Hides `value`, a parameter or an expression, from the planner. PostgreSQL plans a prepared
- * statement again for each execution while known values give a lower estimate,
- * as a limit, a range or the length of an array does. The reused plan stays
- * until its tables are next analyzed, however they grow meanwhile.
+ * Hides `value`, a parameter or an expression of the SQL type `typeName`, from the
+ * planner. PostgreSQL replans a prepared statement for each execution while known
+ * values give a lower estimate, as a limit, a range or an array's length does. The
+ * reused plan stays until its tables are next analyzed, however they grow meanwhile.
  */
 export function hideFromPlanner(value, typeName) {
   const type = raw(typeName);

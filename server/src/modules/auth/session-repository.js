@@ -27,7 +27,7 @@ export function insertSession(executor, {userId, createdAt}) {
   });
 }
 
-/** Every request runs this query, and pg reads one JSON column faster than twelve typed ones. */
+/** Selects each `SessionUser` as one JSON column, which pg parses faster than typed columns. */
 export async function findSessionUsers(executor, sessionIds) {
   const rows = await executor.queryRows(
     prepareStatement(sql`

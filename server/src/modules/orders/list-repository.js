@@ -100,8 +100,8 @@ function selectCandidateNumbers(query, rowCount) {
 }
 
 /**
- * Separate from the search so that it can be prepared, which the search cannot.
- * It omits an order that has stopped matching the filter since the search.
+ * Returns the list items of `orderNumbers`, except those that no longer match
+ * `statusGroup` or `buyerId`. Unlike the search, this statement can be prepared.
  */
 function listItemsByNumber(executor, {statusGroup, buyerId}, orderNumbers) {
   // IS TRUE keeps the planner from scanning an index of the filter.

@@ -6,7 +6,8 @@ function buildUserName(idColumn) {
   return sql`(SELECT display_name FROM users WHERE users.id = ${idColumn})`;
 }
 
-// A plan from when buyers were few scans the table. LIMIT stops it before an import's rows.
+// A plan that was cached while `buyers` was small uses a sequential scan.
+// LIMIT 1 ends that scan at the match, before the rows that an import is adding.
 const BUYER = sql`(
   SELECT json_build_object(
     'id', id, 'name', name, 'address', address, 'city', city,
