@@ -4,6 +4,7 @@ import {test} from 'node:test';
 import {setImmediate, setTimeout} from 'node:timers/promises';
 import {Piscina} from 'piscina';
 import {createFleetPool} from '../../src/modules/optimization/create-fleet-pool.js';
+import {findSettings} from '../../src/modules/settings/repository.js';
 import {assertError} from '../support/assert-error.js';
 import {startTestServer} from '../support/start-test-server.js';
 import {buildRequest} from './build-request.js';
@@ -96,11 +97,13 @@ test(
   'a full queue refuses tasks while the workers start',
   TEST_OPTIONS,
   async testContext => {
+    const {database} = await startTestServer({testContext});
+    const input = {...FLEET_REQUEST, settings: await findSettings(database)};
     const {mock} = testContext.mock.method(Piscina.prototype, 'run');
     const fleetPool = createFleetPool();
     const tasks = [];
     const startTask = () =>
-      tasks.push(fleetPool.startTask(FLEET_REQUEST, ENDLESS_SEARCH_OPTIONS));
+      tasks.push(fleetPool.startTask(input, ENDLESS_SEARCH_OPTIONS));
     testContext.after(() => {
       tasks.forEach(task => task.cancel());
       return fleetPool.close();
